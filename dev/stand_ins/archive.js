@@ -1,0 +1,72 @@
+import {unzipSync, zipSync} from 'fflate';
+
+function createZipError(code, message) {
+  return Object.assign(new Error(message), {code});
+}
+
+function throwIfAborted(signal) {
+  if (signal?.aborted) {
+    throw createZipError('ERR_CANCELLED', 'Operation cancelled');
+  }
+}
+
+function inflateArchive(bytes, options) {
+  try {
+    return unzipSync(bytes, options);
+  } catch (error) {
+    throw createZipError('ERR_CORRUPT_ARCHIVE', error.message);
+  }
+}
+
+function isUnsafePath(entryPath) {
+  return entryPath.startsWith('/') || entryPath.split('/').includes('..');
+}
+
+/** ZIP files on fflate, with the error codes of react-native-zip-archive. Jest uses it too. */
+export function createArchive(files, {readBytes, writeBytes}) {
+  async function collectEntries(directory, prefix, entries) {
+    for (const entry of await files.readDirectory(directory)) {
+      if (entry.isDirectory) {
+        await collectEntries(entry.path, `${prefix}${entry.name}/`, entries);
+      } else {
+        entries[prefix + entry.name] = await readBytes(entry.path);
+      }
+    }
+    return entries;
+  }
+
+  return {
+    async zip(directory, target, {signal} = {}) {
+      const entries = await collectEntries(directory, '', {});
+      throwIfAborted(signal);
+      await writeBytes(target, zipSync(entries));
+    },
+
+    async unzip(source, directory, {signal} = {}) {
+      const entries = inflateArchive(await readBytes(source));
+      await files.makeDirectory(directory);
+      for (const [entryPath, bytes] of Object.entries(entries)) {
+        throwIfAborted(signal);
+        if (isUnsafePath(entryPath)) {
+          throw createZipError('ERR_UNSAFE_PATH', `Unsafe path ${entryPath}`);
+        }
+        const path = `${directory}/${entryPath}`;
+        await files.makeDirectory(path.slice(0, path.lastIndexOf('/')));
+        if (!path.endsWith('/')) {
+          await writeBytes(path, bytes);
+        }
+      }
+    },
+
+    async listEntries(source) {
+      const entries = [];
+      inflateArchive(await readBytes(source), {
+        filter({name, originalSize}) {
+          entries.push({path: name, sizeBytes: originalSize});
+          return false;
+        },
+      });
+      return entries;
+    },
+  };
+}

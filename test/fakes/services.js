@@ -1,0 +1,10 @@
+import {createHeadlessServices} from './headless_services';
+import {FakeMenu} from './menu';
+
+/** The headless fakes plus the native-only components. */
+export function createFakeServices({components, ...options}) {
+  return {
+    ...createHeadlessServices(options),
+    components: {Menu: FakeMenu, NativeTabs: null, ...components},
+  };
+}

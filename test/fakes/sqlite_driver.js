@@ -1,0 +1,24 @@
+import {Database} from 'node-sqlite3-wasm';
+
+/** Opens the SQLite file at `filePath` behind the subset of expo-sqlite that the app uses. */
+export function openSqliteDriver(filePath) {
+  const connection = new Database(filePath);
+  return {
+    async execAsync(sql) {
+      connection.exec(sql);
+    },
+    async runAsync(sql, params = []) {
+      const {changes, lastInsertRowid} = connection.run(sql, params);
+      return {changes, lastInsertRowId: lastInsertRowid};
+    },
+    async getAllAsync(sql, params = []) {
+      return connection.all(sql, params);
+    },
+    async getFirstAsync(sql, params = []) {
+      return connection.get(sql, params);
+    },
+    async closeAsync() {
+      connection.close();
+    },
+  };
+}
