@@ -1,7 +1,4 @@
 export const ATTACHMENT_DIRECTORY = 'attachments';
-export const MAX_ATTACHMENT_MEGABYTES = 50;
-export const MAX_ATTACHMENT_BYTES = MAX_ATTACHMENT_MEGABYTES * 1024 * 1024;
-export const MAX_IMAGE_DIMENSION = 2048;
 
 /** Returns the lower-case ASCII extension of `fileName` without its dot, or ''. */
 export function getFileExtension(fileName) {

@@ -1,4 +1,4 @@
-const LIST_TYPES = ['bullet', 'dash', 'numbered', 'checklist'];
+import {LIST_TYPES} from './block_types';
 
 /**
  * Maps the id of each numbered item in `blocks` to its 1-based ordinal.
@@ -8,7 +8,7 @@ export function getListOrdinals(blocks) {
   const ordinals = new Map();
   let countsByIndent = [];
   for (const {id, type, content} of blocks) {
-    const indent = LIST_TYPES.includes(type) ? (content.indent ?? 0) : 0;
+    const indent = LIST_TYPES.has(type) ? (content.indent ?? 0) : 0;
     const previousCount = countsByIndent[indent] ?? 0;
     countsByIndent = countsByIndent.slice(0, indent);
     if (type === 'numbered') {

@@ -1,0 +1,5 @@
+import {Text} from 'react-native';
+
+export function FakeFormula({latex}) {
+  return <Text testID="typeset-formula">{latex}</Text>;
+}
