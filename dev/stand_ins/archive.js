@@ -1,4 +1,5 @@
 import {unzipSync, zipSync} from 'fflate';
+import {isEntryIncluded} from '../../src/formats/archive_extraction';
 
 function createZipError(code, message) {
   return Object.assign(new Error(message), {code});
@@ -42,8 +43,10 @@ export function createArchive(files, {readBytes, writeBytes}) {
       await writeBytes(target, zipSync(entries));
     },
 
-    async unzip(source, directory, {signal} = {}) {
-      const entries = inflateArchive(await readBytes(source));
+    async unzip(source, directory, {signal, includedPaths} = {}) {
+      const entries = inflateArchive(await readBytes(source), {
+        filter: ({name}) => isEntryIncluded(name, includedPaths),
+      });
       await files.makeDirectory(directory);
       for (const [entryPath, bytes] of Object.entries(entries)) {
         throwIfAborted(signal);

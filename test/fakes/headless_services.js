@@ -1,3 +1,4 @@
+import {createFakeBilling} from '../../dev/billing.fake';
 import {createArchive} from '../../dev/stand_ins/archive';
 import {createConnectivity} from '../../dev/stand_ins/connectivity';
 import {createFakeBrowser} from './browser';
@@ -11,6 +12,7 @@ import {
 } from './device';
 import {createFakeDialogs} from './dialogs';
 import {binaryFiles, createFakeFiles} from './files';
+import {createFakeKeyCommands} from './key_commands';
 import {createFakePdf} from './pdf';
 import {createFakePickers} from './pickers';
 import {createFakeSettingsStorage} from './settings_storage';
@@ -40,6 +42,8 @@ export function createHeadlessServices({directory, ...overrides}) {
     connectivity: createConnectivity(),
     locale: createFakeLocale(),
     system: createFakeSystem(),
+    billing: createFakeBilling(),
+    keyCommands: createFakeKeyCommands(),
     ...overrides,
   };
 }

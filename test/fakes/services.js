@@ -1,3 +1,4 @@
+import {FakeFormula} from './formula';
 import {createHeadlessServices} from './headless_services';
 import {FakeMenu} from './menu';
 
@@ -5,6 +6,11 @@ import {FakeMenu} from './menu';
 export function createFakeServices({components, ...options}) {
   return {
     ...createHeadlessServices(options),
-    components: {Menu: FakeMenu, NativeTabs: null, ...components},
+    components: {
+      Formula: FakeFormula,
+      Menu: FakeMenu,
+      NativeTabs: null,
+      ...components,
+    },
   };
 }

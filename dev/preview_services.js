@@ -1,0 +1,51 @@
+import {createFakeBilling} from './billing.fake';
+import {createArchive} from './stand_ins/archive';
+import {createConnectivity} from './stand_ins/connectivity';
+import {openDatabase} from './stand_ins/database';
+import {
+  browser,
+  clipboard,
+  cryptoService,
+  haptics,
+  locale,
+  settingsStorage,
+  system,
+} from './stand_ins/device';
+import {dialogs} from './stand_ins/dialogs';
+import {createPdf, deliverFile} from './stand_ins/downloads';
+import {openFileSystem} from './stand_ins/file_system';
+import {createBinaryFiles, createFiles} from './stand_ins/files';
+import {Formula} from './stand_ins/formula';
+import {createKeyCommands} from './stand_ins/key_commands';
+import {Menu} from './stand_ins/menu';
+import {createPickers} from './stand_ins/pickers';
+
+export async function createPreviewServices() {
+  const fileSystem = await openFileSystem();
+  const files = createFiles(fileSystem);
+  return {
+    openDatabase,
+    settingsStorage,
+    crypto: cryptoService,
+    files,
+    pickers: createPickers(fileSystem),
+    fileViewer: {openFile: file => deliverFile(fileSystem, file)},
+    archive: createArchive(files, createBinaryFiles(fileSystem)),
+    share: {shareFile: file => deliverFile(fileSystem, file)},
+    pdf: createPdf(fileSystem),
+    browser,
+    dialogs,
+    clipboard,
+    haptics,
+    connectivity: createConnectivity(),
+    locale,
+    system,
+    billing: createFakeBilling(),
+    keyCommands: createKeyCommands(),
+    components: {
+      Formula,
+      Menu,
+      NativeTabs: null,
+    },
+  };
+}

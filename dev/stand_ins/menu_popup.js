@@ -1,0 +1,62 @@
+import {useLayoutEffect, useRef, useState} from 'react';
+import {createPortal} from 'react-dom';
+
+const EDGE_MARGIN_PX = 12;
+
+function clampToWindow(offset, size, windowSize) {
+  const maxOffset = windowSize - size - EDGE_MARGIN_PX;
+  return `${Math.max(EDGE_MARGIN_PX, Math.min(offset, maxOffset))}px`;
+}
+
+export function MenuPopup({anchor, rootMenu, onClose}) {
+  const dialogRef = useRef(null);
+  const [submenu, setSubmenu] = useState(null);
+  const {title, actions} = submenu ?? rootMenu;
+
+  useLayoutEffect(() => {
+    const dialog = dialogRef.current;
+    dialog.showModal();
+    dialog.focus();
+    const {offsetWidth: width, offsetHeight: height, style} = dialog;
+    style.left = clampToWindow(anchor.x - width / 2, width, innerWidth);
+    style.top = clampToWindow(anchor.y + 4, height, innerHeight);
+  }, [anchor, submenu]);
+
+  function selectAction(action) {
+    if (action.actions) {
+      setSubmenu(action);
+    } else {
+      dialogRef.current.close();
+      action.onPress();
+    }
+  }
+
+  // A portal's events bubble to its React ancestors, which may be pressable rows.
+  return createPortal(
+    <dialog
+      ref={dialogRef}
+      className="overlay menu"
+      role="menu"
+      tabIndex={-1}
+      onClose={onClose}
+      onClick={event => event.stopPropagation()}
+      onContextMenu={event => event.preventDefault()}
+      onPointerDown={({target, currentTarget}) =>
+        target === currentTarget && currentTarget.close()
+      }>
+      {title ? <p>{title}</p> : null}
+      {actions.map(action => (
+        <button
+          key={action.id}
+          role="menuitem"
+          aria-current={action.isSelected}
+          className={action.isDestructive ? 'destructive' : undefined}
+          disabled={action.isDisabled}
+          onClick={() => selectAction(action)}>
+          <span>{action.title}</span>
+        </button>
+      ))}
+    </dialog>,
+    document.body,
+  );
+}

@@ -1,0 +1,74 @@
+import {MAX_ARCHIVE_BYTES, MAX_ARCHIVE_ENTRIES} from '../utils/limits';
+
+const REASONS_BY_CODE = {
+  ERR_CORRUPT_ARCHIVE: 'corrupt',
+  ERR_UNSAFE_PATH: 'unsafePath',
+  ERR_WRONG_PASSWORD: 'encrypted',
+};
+// An absolute path, a drive letter or a ".." segment, with either separator.
+const UNSAFE_PATH_PATTERN = /^[/\\]|^[a-z]:[/\\]|(^|[/\\])\.\.([/\\]|$)/i;
+
+/** `reason` is corrupt, unsafePath, encrypted, tooLarge or tooManyEntries. */
+export class ArchiveError extends Error {
+  constructor(reason, detail) {
+    super(`Archive refused (${reason}): ${detail}`);
+    this.name = 'ArchiveError';
+    this.reason = reason;
+  }
+}
+
+function rethrowAsArchiveError(error) {
+  const reason = REASONS_BY_CODE[error.code];
+  throw reason ? new ArchiveError(reason, error.message) : error;
+}
+
+/** Tells whether `entryPath` is one of `includedPaths` or inside one. No list includes all. */
+export const isEntryIncluded = (entryPath, includedPaths) =>
+  includedPaths?.some(path => `${entryPath}/`.startsWith(`${path}/`)) ?? true;
+
+/** Returns the reason that `entryCount` or `sizeBytes` exceeds a limit, or null. */
+export function getExceededArchiveLimit({entryCount, sizeBytes}) {
+  if (entryCount > MAX_ARCHIVE_ENTRIES) {
+    return 'tooManyEntries';
+  }
+  return sizeBytes > MAX_ARCHIVE_BYTES ? 'tooLarge' : null;
+}
+
+function assertExtractable(entries, includedPaths) {
+  const unsafeEntry = entries.find(({path}) => UNSAFE_PATH_PATTERN.test(path));
+  if (unsafeEntry) {
+    throw new ArchiveError('unsafePath', unsafeEntry.path);
+  }
+  const included = entries.filter(({path}) =>
+    isEntryIncluded(path, includedPaths),
+  );
+  const encryptedEntry = included.find(entry => entry.isEncrypted);
+  if (encryptedEntry) {
+    throw new ArchiveError('encrypted', encryptedEntry.path);
+  }
+  const entryCount = included.length;
+  const sizeBytes = included.reduce((sum, entry) => sum + entry.sizeBytes, 0);
+  const reason = getExceededArchiveLimit({entryCount, sizeBytes});
+  if (reason) {
+    throw new ArchiveError(reason, `${entryCount} entries, ${sizeBytes} bytes`);
+  }
+}
+
+/**
+ * Checks the entry list of the ZIP file at `source`, then extracts it into
+ * `directory`. With `includedPaths`, only those are extracted and counted.
+ */
+export async function extractArchive(
+  archive,
+  source,
+  directory,
+  {signal, includedPaths} = {},
+) {
+  const entries = await archive
+    .listEntries(source)
+    .catch(rethrowAsArchiveError);
+  assertExtractable(entries, includedPaths);
+  await archive
+    .unzip(source, directory, {signal, includedPaths})
+    .catch(rethrowAsArchiveError);
+}
