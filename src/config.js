@@ -4,10 +4,12 @@
 /**
  * OAuth clients of the Google Cloud project that has the Calendar API enabled.
  * Android needs no id in the app: Google identifies its client by package name
- * and signing certificate. An empty `iosClientId` means "not configured".
+ * and signing certificate. A platform offers Google Calendar only once its
+ * value is set. docs/google_calendar.md has the steps.
  */
 export const GOOGLE_OAUTH = {
   iosClientId: '',
+  isAndroidClientRegistered: false,
 };
 
 /** Subscription product ids by plan, the same in App Store Connect and Play Console. */
