@@ -1,0 +1,50 @@
+import {generateKeyBetween} from 'fractional-indexing';
+import {v5 as createNameBasedId} from 'uuid';
+import {getNextSortKey} from '../database/draft_targets';
+import {getRecord, saveRecords} from '../database/records';
+import {EMBED_KEYS} from './merge_block';
+import {hasSameFields} from './merge_fields';
+
+const WRITING_KEYS = ['text', ...EMBED_KEYS];
+
+// Two devices that keep the same losing version derive the same id.
+const getCopyId = (originalId, {content}) =>
+  createNameBasedId(
+    JSON.stringify([originalId, ...WRITING_KEYS.map(key => content[key])]),
+    createNameBasedId.URL,
+  );
+
+/**
+ * Stores `losingBody` as a conflict copy of the block or title `originalId`:
+ * directly below `sortKey`, or as the first block when `sortKey` is null.
+ * Returns the copy, or null when the document already has it.
+ */
+export async function saveConflictCopy(
+  transaction,
+  {originalId, documentId, sortKey = null, losingBody},
+) {
+  const id = getCopyId(originalId, losingBody);
+  const existingCopy = await getRecord(transaction, 'block', id);
+  if (
+    existingCopy &&
+    hasSameFields(existingCopy.content, losingBody.content, WRITING_KEYS)
+  ) {
+    return null;
+  }
+  const content = {...losingBody.content, conflictOf: originalId};
+  // A cleared item is hidden, and a conflict must be visible.
+  delete content.cleared;
+  const copy = {
+    id: existingCopy ? transaction.createId() : id,
+    documentId,
+    sortKey: generateKeyBetween(
+      sortKey,
+      await getNextSortKey(transaction, documentId, sortKey ?? ''),
+    ),
+    type: losingBody.type,
+    content,
+    updatedAt: transaction.now,
+  };
+  await saveRecords(transaction, 'block', [copy]);
+  return copy;
+}
