@@ -1,0 +1,121 @@
+import {dump, FAILSAFE_SCHEMA, load} from 'js-yaml';
+import moment from 'moment';
+
+const MAX_FRONT_MATTER_LENGTH = 65536;
+const FRONT_MATTER_PATTERN =
+  /^---[ \t]*\n([^]*?\n)??(?:---|\.\.\.)[ \t]*(?:\n|$)/;
+const KEY_PATTERN = /^([^\s#:-][^\n:]*):(?:\s|$)/;
+// Notesnook writes the day first, which `new Date` would read as the month.
+const NOTESNOOK_FORMATS = ['DD-MM-YYYY hh:mm A', 'DD-MM-YYYY HH:mm'];
+
+/** Returns `value` if it is a calendar day written as YYYY-MM-DD, else null. */
+export function parseDay(value) {
+  const isDay =
+    /^\d{4}-\d\d-\d\d$/.test(value) &&
+    moment(value, 'YYYY-MM-DD', 'en', true).isValid();
+  return isDay ? value : null;
+}
+
+/** Returns epoch milliseconds or null. A time without an offset is local. */
+export function parseTime(value, formats = []) {
+  const time =
+    typeof value === 'string' &&
+    moment(value, [moment.ISO_8601, ...formats], 'en', true);
+  return time && time.isValid() ? time.valueOf() : null;
+}
+
+function parseTags(value) {
+  const names =
+    typeof value === 'string' ? value.split(/[,，]|\s(?=#)/) : (value ?? []);
+  return Array.isArray(names) && names.every(name => typeof name === 'string')
+    ? names.map(name => name.trim().replace(/^#/, '')).filter(Boolean)
+    : null;
+}
+
+const parseTitle = value => (typeof value === 'string' ? value : null);
+const parseNotesnookTime = value => parseTime(value, NOTESNOOK_FORMATS);
+
+const FIELD_READERS = new Map([
+  ['title', ['title', parseTitle]],
+  ['tags', ['tags', parseTags]],
+  ['day', ['dayDate', parseDay]],
+  ['created', ['createdAt', parseTime]],
+  ['updated', ['updatedAt', parseTime]],
+  ['modified', ['updatedAt', parseTime]],
+  ['created_at', ['createdAt', parseNotesnookTime]],
+  ['updated_at', ['updatedAt', parseNotesnookTime]],
+]);
+
+// Every scalar stays a string, so that `title: 007` and `tags: [no]` survive.
+function loadValue(entry) {
+  try {
+    return Object.values(load(entry, {schema: FAILSAFE_SCHEMA}))[0];
+  } catch {
+    // Exporters write `title: Plan: week 1` and `tags: #a #b` without quotes.
+    const value = entry.replace(KEY_PATTERN, '').trim();
+    return value.includes('\n') ? {} : value;
+  }
+}
+
+function readEntry(entry, fields) {
+  const [field, parseValue] =
+    FIELD_READERS.get(KEY_PATTERN.exec(entry)?.[1].toLowerCase()) ?? [];
+  // An unquoted "#" starts a YAML comment, which would drop the rest of the value.
+  const isUnquoted = /^[^:]*:[ \t]+(?!["'[|>\s])[^\n]*#[^\n]*\s*$/.test(entry);
+  if (!field || field in fields) {
+    return false;
+  }
+  const value = parseValue(
+    isUnquoted
+      ? entry.replace(KEY_PATTERN, '').trim()
+      : loadValue(entry.replace(/^(\s*- )#/gm, '$1')),
+  );
+  if (value !== null) {
+    fields[field] = value;
+  }
+  return value !== null;
+}
+
+/**
+ * Splits `markdown` (with LF line endings) into {fields, unreadText, body}.
+ * `unreadText` holds the front matter entries that map to no document field.
+ */
+export function parseFrontMatter(markdown) {
+  const match =
+    markdown.startsWith('---') &&
+    FRONT_MATTER_PATTERN.exec(markdown.slice(0, MAX_FRONT_MATTER_LENGTH));
+  const entries = match ? (match[1] ?? '').trim().split(/\n(?=[^\s#-])/) : [];
+  // Text between two thematic breaks is not front matter.
+  if (
+    !match ||
+    !entries.every(
+      entry => KEY_PATTERN.test(entry) || /^(?:#[^\n]*)?$/.test(entry),
+    )
+  ) {
+    return {fields: {}, unreadText: '', body: markdown};
+  }
+  const fields = {};
+  const unreadText = entries
+    .filter(entry => !readEntry(entry, fields))
+    .join('\n');
+  return {fields, unreadText, body: markdown.slice(match[0].length)};
+}
+
+export function serializeFrontMatter({
+  title,
+  tags,
+  dayDate,
+  createdAt,
+  updatedAt,
+}) {
+  const formatTime = time =>
+    Number.isFinite(time) ? new Date(time) : undefined;
+  const entries = {
+    title: title ?? '',
+    tags: tags?.length > 0 ? tags : undefined,
+    day: dayDate ?? undefined,
+    created: formatTime(createdAt),
+    updated: formatTime(updatedAt),
+  };
+  return `---\n${dump(entries, {lineWidth: -1})}---`;
+}
