@@ -19,10 +19,15 @@ function createEntitlement(state, plan) {
 /**
  * Creates an in-memory `Billing` service, with controls for tests and the
  * developer panel. `entitlementState` is 'active', 'inactive' or 'expired'.
+ * `onChange({entitlementState, plan})` reports each change, in the shape of these options.
  */
-export function createFakeBilling({entitlementState = 'inactive'} = {}) {
+export function createFakeBilling({
+  entitlementState = 'inactive',
+  plan: initialPlan = 'yearly',
+  onChange,
+} = {}) {
   const listeners = new Set();
-  let entitlement = createEntitlement(entitlementState, 'yearly');
+  let entitlement = createEntitlement(entitlementState, initialPlan);
   let restorablePlan = null;
   let pendingPlan = null;
   let failureCode = null;
@@ -45,14 +50,18 @@ export function createFakeBilling({entitlementState = 'inactive'} = {}) {
     }
   }
 
-  function setEntitlement(state, plan = 'yearly') {
+  function storeEntitlement(state, plan) {
     entitlement = createEntitlement(state, plan);
+    onChange?.({entitlementState: state, plan});
+  }
+
+  function setEntitlement(state, plan = 'yearly') {
+    storeEntitlement(state, plan);
     listeners.forEach(listener => listener());
   }
 
   return {
     storeId: 'appStore',
-    manageSubscriptionCount: 0,
 
     async getPlans() {
       await waitForStore();
@@ -70,20 +79,21 @@ export function createFakeBilling({entitlementState = 'inactive'} = {}) {
         pendingPlan = plan;
         return {isPending: true, entitlement};
       }
-      entitlement = createEntitlement('active', plan);
+      storeEntitlement('active', plan);
       return {isPending: false, entitlement};
     },
 
     async restore() {
       await waitForUser();
       if (restorablePlan) {
-        entitlement = createEntitlement('active', restorablePlan);
+        storeEntitlement('active', restorablePlan);
       }
       return entitlement;
     },
 
+    /** Acts as a user who cancels on the store's subscription page. */
     async manageSubscription() {
-      this.manageSubscriptionCount += 1;
+      setEntitlement('expired', entitlement.plan ?? initialPlan);
     },
 
     subscribe(listener) {
