@@ -1,4 +1,7 @@
 import {DOCUMENT_ROW_COLUMNS, selectDocumentRows} from './document_rows';
+import {updateDocuments} from './documents';
+import {assertFolderExists, loadFolderTree} from './folders';
+import {getRecords} from './records';
 import {VISIBLE_DOCUMENT} from './sql';
 
 const SORT_COLUMNS = {
@@ -56,16 +59,26 @@ export async function listLibraryDocumentIds(reader, query) {
 /** Lists one page of a folder's documents by title. A null `folderId` means no folder. */
 export const listDocumentTitles = (reader, {folderId, limit, offset}) =>
   reader.getAll(
-    `SELECT id, displayTitle FROM documents WHERE ${VISIBLE_DOCUMENT} AND folderId IS ?
+    `SELECT id, displayTitle, folderId, isFavorite FROM documents
+     WHERE ${VISIBLE_DOCUMENT} AND folderId IS ?
      ORDER BY titleSortKey, rowId LIMIT ? OFFSET ?`,
     [folderId, limit, offset],
   );
 
-/** Returns a Map from each stored `folderId`, null included, to its number of visible documents. */
-export async function countDocumentsByFolder(reader) {
-  const rows = await reader.getAll(
-    `SELECT folderId, count(*) AS count FROM documents
+/** Lists {folderId, documentCount} for each stored `folderId`, null included. */
+export const countDocumentsByFolder = reader =>
+  reader.getAll(
+    `SELECT folderId, count(*) AS documentCount FROM documents
      WHERE ${VISIBLE_DOCUMENT} GROUP BY folderId`,
   );
-  return new Map(rows.map(({folderId, count}) => [folderId, count]));
+
+/** Moves documents to `folderId`. Returns their previous {id, folderId}, for Undo. */
+export async function moveDocuments(transaction, ids, folderId) {
+  assertFolderExists(await loadFolderTree(transaction), folderId);
+  const documents = await getRecords(transaction, 'document', ids);
+  await updateDocuments(transaction, ids, {folderId});
+  return documents.map(document => ({
+    id: document.id,
+    folderId: document.folderId,
+  }));
 }

@@ -1,0 +1,53 @@
+/** Builds a document's long-press menu from `actions`, the result of useDocumentActions. */
+export const buildDocumentMenu = (document, actions, t) => [
+  {
+    id: 'favorite',
+    title: t(
+      document.isFavorite
+        ? 'library.actions.unfavorite'
+        : 'library.actions.favorite',
+    ),
+    icon: document.isFavorite ? 'star-off' : 'star',
+    onPress: () => actions.toggleFavorite(document),
+  },
+  {
+    id: 'tags',
+    title: t('library.actions.tags'),
+    icon: 'tag',
+    onPress: () => actions.editTags(document),
+  },
+  {
+    id: 'move',
+    title: t('library.actions.move'),
+    icon: 'folder-input',
+    onPress: () => actions.move(document),
+  },
+  {
+    id: 'duplicate',
+    title: t('library.actions.duplicate'),
+    icon: 'copy',
+    onPress: () => actions.duplicate(document),
+  },
+  {
+    id: 'delete',
+    title: t('library.actions.delete'),
+    icon: 'trash-2',
+    isDestructive: true,
+    onPress: () => actions.moveToTrash(document),
+  },
+];
+
+/**
+ * Returns the props of a pressable whose long press belongs to a menu or a drag:
+ * `actions` reach screen readers, and releasing the long press is no tap.
+ */
+export const getLongPressProps = actions => ({
+  accessibilityActions: actions.map(({id, title}) => ({
+    name: id,
+    label: title,
+  })),
+  onAccessibilityAction: ({nativeEvent}) =>
+    actions.find(({id}) => id === nativeEvent.actionName)?.onPress(),
+  delayLongPress: 300,
+  onLongPress: () => {},
+});
