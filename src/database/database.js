@@ -1,0 +1,87 @@
+import {refreshDocumentSummaries} from './document_summaries';
+import {migrateDatabase} from './migrate';
+
+/**
+ * Migrates the database behind `driver` and returns its one access point.
+ * On failure the connection closes and the file stays as it was.
+ */
+export async function openDatabase(driver, {createId, getTime = Date.now}) {
+  try {
+    await migrateDatabase(driver);
+    await driver.execAsync(
+      'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
+    );
+  } catch (error) {
+    await driver.closeAsync();
+    throw error;
+  }
+  return createDatabase(driver, {createId, getTime});
+}
+
+function createDatabase(driver, {createId, getTime}) {
+  const listeners = new Set();
+  const reader = {
+    getAll: (sql, params = []) => driver.getAllAsync(sql, params),
+    getFirst: (sql, params = []) => driver.getFirstAsync(sql, params),
+  };
+  let queueTail = Promise.resolve();
+
+  // Reads share the queue with writes: on one connection they would otherwise
+  // see the rows of an open transaction.
+  function enqueueTask(task) {
+    const result = queueTail.then(task);
+    queueTail = result.catch(() => {});
+    return result;
+  }
+
+  async function runTransaction(callback, origin) {
+    const transaction = {
+      ...reader,
+      run: (sql, params = []) => driver.runAsync(sql, params),
+      createId,
+      now: getTime(),
+      topics: new Set(),
+      documentIds: new Set(),
+      staleSummaryIds: new Set(),
+    };
+    await driver.execAsync('BEGIN IMMEDIATE');
+    let result;
+    try {
+      result = await callback(transaction);
+      await refreshDocumentSummaries(transaction);
+      await driver.execAsync('COMMIT');
+    } catch (error) {
+      // ROLLBACK fails when SQLite has already rolled back, as on a full disk.
+      await driver.execAsync('ROLLBACK').catch(() => {});
+      throw error;
+    }
+    const {topics, documentIds} = transaction;
+    if (topics.size > 0) {
+      listeners.forEach(listener => listener({topics, documentIds, origin}));
+    }
+    return result;
+  }
+
+  return {
+    createId,
+    getTime,
+
+    /** Runs `callback(reader)` between transactions. It must not call read or write. */
+    read: callback => enqueueTask(() => callback(reader)),
+
+    /** Runs `callback(transaction)` atomically. It must not call read or write. */
+    write: (callback, {origin} = {}) =>
+      enqueueTask(() => runTransaction(callback, origin)),
+
+    /**
+     * Calls `listener({topics, documentIds, origin})` after each commit that
+     * added a topic. Returns the function that unsubscribes.
+     */
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    close: () => enqueueTask(() => driver.closeAsync()),
+  };
+}

@@ -1,0 +1,74 @@
+import {getBlockPlainText, LIST_TYPES} from '../utils/block_types';
+import {truncateText} from '../utils/limits';
+import {buildTitleSortKey} from '../utils/search_text';
+import {JSON_LIST} from './sql';
+
+// A summary reads only the start of a document, so its cost is independent of
+// the document's length.
+const LEADING_BLOCK_COUNT = 8;
+const LEADING_TEXT_LENGTH = 400;
+const MAX_PREVIEW_LENGTH = 120;
+const ILLUSTRATED_TYPES = new Set([
+  'checklist',
+  'task',
+  'image',
+  'drawing',
+  'formula',
+]);
+
+function getLine([type, text]) {
+  return type === 'formula'
+    ? ''
+    : getBlockPlainText({type, content: {text: text ?? ''}})
+        .replace(/\s+/g, ' ')
+        .trim();
+}
+
+function buildSummary({id, title, leadingBlocks}) {
+  const blocks = JSON.parse(leadingBlocks);
+  let displayTitle = title.trim();
+  let preview = '';
+  let separator = '';
+  for (const block of blocks) {
+    const line = preview.length < MAX_PREVIEW_LENGTH ? getLine(block) : '';
+    if (line && !displayTitle) {
+      displayTitle = truncateText(line, MAX_PREVIEW_LENGTH);
+    } else if (line) {
+      preview += separator + line;
+      separator = LIST_TYPES.has(block[0]) ? ', ' : ' · ';
+    }
+  }
+  return [
+    id,
+    displayTitle,
+    buildTitleSortKey(displayTitle),
+    truncateText(preview, MAX_PREVIEW_LENGTH),
+    blocks.find(([type]) => ILLUSTRATED_TYPES.has(type))?.[0] ?? null,
+  ];
+}
+
+/** Recomputes what list rows show for each document in `transaction.staleSummaryIds`. */
+export async function refreshDocumentSummaries(transaction) {
+  if (transaction.staleSummaryIds.size === 0) {
+    return;
+  }
+  const rows = await transaction.getAll(
+    `SELECT id, title, (
+       SELECT json_group_array(json_array(type, substr(text, 1, ${LEADING_TEXT_LENGTH})))
+       FROM (
+         SELECT type, content ->> 'text' AS text FROM blocks
+         WHERE documentId = documents.id AND content ->> 'cleared' IS NOT 1
+           AND NOT (type = 'paragraph' AND content ->> 'text' = '')
+         ORDER BY sortKey, id LIMIT ${LEADING_BLOCK_COUNT}
+       )
+     ) AS leadingBlocks
+     FROM documents WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify([...transaction.staleSummaryIds])],
+  );
+  await transaction.run(
+    `UPDATE documents SET displayTitle = value ->> 1, titleSortKey = value ->> 2,
+       preview = value ->> 3, leadingType = value ->> 4
+     FROM json_each(?) WHERE documents.id = value ->> 0`,
+    [JSON.stringify(rows.map(buildSummary))],
+  );
+}

@@ -1,0 +1,135 @@
+import {generateNKeysBetween} from 'fractional-indexing';
+import {getBlocks} from './blocks';
+import {assertDocumentCapacity} from './document_limit';
+import {deleteRecords, getRecord, getRecords, saveRecords} from './records';
+import {JSON_LIST} from './sql';
+
+export const getDocument = (reader, id) => getRecord(reader, 'document', id);
+
+/** Returns the document with its `blocks`, or null when it does not exist. */
+export async function loadDocument(reader, id) {
+  const document = await getDocument(reader, id);
+  return document && {...document, blocks: await getBlocks(reader, id)};
+}
+
+/**
+ * Creates documents within the free limit and returns them. A draft holds any
+ * document fields, and optionally `blocks` as [{type, content, id?}] in order.
+ */
+export async function createDocuments(transaction, drafts, {isSubscribed}) {
+  await assertDocumentCapacity(transaction, {
+    addedCount: drafts.length,
+    isSubscribed,
+  });
+  const documents = [];
+  const blockRecords = [];
+  for (const {blocks = [], ...fields} of drafts) {
+    const document = {
+      ...fields,
+      id: fields.id ?? transaction.createId(),
+      title: fields.title ?? '',
+      tags: fields.tags ?? [],
+      createdAt: fields.createdAt ?? fields.updatedAt ?? transaction.now,
+      updatedAt: fields.updatedAt ?? fields.createdAt ?? transaction.now,
+    };
+    const sortKeys = generateNKeysBetween(null, null, blocks.length);
+    blocks.forEach(({id, type, content}, index) =>
+      blockRecords.push({
+        id: id ?? transaction.createId(),
+        documentId: document.id,
+        sortKey: sortKeys[index],
+        type,
+        content,
+        updatedAt: document.updatedAt,
+      }),
+    );
+    documents.push(document);
+  }
+  await saveRecords(transaction, 'document', documents);
+  await saveRecords(transaction, 'block', blockRecords);
+  return documents;
+}
+
+/**
+ * Sets fields of stored documents, and returns the updated documents. `changes`
+ * is an object of fields, or a function from a document to one. `updatedAt`
+ * stays, so that filing or tagging a document does not reorder the Library.
+ */
+export async function updateDocuments(transaction, ids, changes) {
+  const stored = await getRecords(transaction, 'document', ids);
+  const documents = stored.map(document => ({
+    ...document,
+    ...(typeof changes === 'function' ? changes(document) : changes),
+    version: document.version + 1,
+  }));
+  await saveRecords(transaction, 'document', documents);
+  return documents;
+}
+
+/** Stores an edit to a document's title or blocks, and stamps `updatedAt`. */
+export async function editDocument(
+  transaction,
+  documentId,
+  {title, savedBlocks = [], deletedBlockIds = []},
+) {
+  const updatedAt = transaction.now;
+  await saveRecords(
+    transaction,
+    'block',
+    savedBlocks.map(block => ({...block, documentId, updatedAt})),
+  );
+  await deleteRecords(transaction, 'block', deletedBlockIds);
+  await updateDocuments(transaction, [documentId], document => ({
+    title: title ?? document.title,
+    updatedAt,
+  }));
+}
+
+export async function markDocumentOpened(transaction, id) {
+  await transaction.run('UPDATE documents SET openedAt = ? WHERE id = ?', [
+    transaction.now,
+    id,
+  ]);
+  transaction.topics.add('recent');
+}
+
+async function deleteChildren(transaction, type, table, documentIds, options) {
+  const rows = await transaction.getAll(
+    `SELECT id FROM ${table} WHERE documentId IN ${JSON_LIST}`,
+    [JSON.stringify(documentIds)],
+  );
+  return deleteRecords(
+    transaction,
+    type,
+    rows.map(row => row.id),
+    options,
+  );
+}
+
+/**
+ * Deletes documents with their blocks, link statuses and attachment rows.
+ * Returns the attachments, whose files the caller deletes after the commit.
+ */
+export async function purgeDocuments(transaction, ids, options) {
+  await deleteRecords(transaction, 'document', ids, options);
+  await deleteChildren(transaction, 'block', 'blocks', ids, options);
+  await deleteChildren(transaction, 'link', 'links', ids, options);
+  return deleteChildren(transaction, 'attachment', 'attachments', ids, options);
+}
+
+/**
+ * Purges new documents that were never edited: the one with `id`, or without
+ * an id all of them. Returns their attachments, as purgeDocuments does.
+ */
+export async function discardUntouchedDocuments(transaction, id = null) {
+  const rows = await transaction.getAll(
+    'SELECT id FROM documents WHERE version = 0 AND isExample = 0 AND id = coalesce(?, id)',
+    [id],
+  );
+  return rows.length > 0
+    ? purgeDocuments(
+        transaction,
+        rows.map(row => row.id),
+      )
+    : [];
+}

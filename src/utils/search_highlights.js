@@ -1,0 +1,85 @@
+import {buildSearchText} from './search_text';
+
+// A character with the marks that fold together with it, or a Hangul syllable in jamo.
+const CLUSTER = /[\u1100-\u115f][\u1160-\u11ff]*|[\s\S][\p{M}\uff9e\uff9f]*/gu;
+const TOKEN_CHARACTERS = 'a-z0-9\\u0080-\\uffff';
+const WINDOW_LENGTH = 600;
+const LEADING_CONTEXT_LENGTH = 32;
+const SNIPPET_LENGTH = 160;
+
+const foldForMatching = text => buildSearchText(text).toLowerCase();
+
+/** Builds the pattern that finds any term of parseQuery in folded text. */
+export function buildTermPattern(terms) {
+  const phrases = terms
+    .map(tokens => tokens.join(`[^${TOKEN_CHARACTERS}]+`))
+    .sort((first, second) => second.length - first.length);
+  return new RegExp(`(?<![${TOKEN_CHARACTERS}])(?:${phrases.join('|')})`, 'g');
+}
+
+// Folding changes lengths, so each folded code unit records its source cluster.
+function findMatchRanges(text, pattern) {
+  let foldedText = '';
+  const sources = [];
+  for (const {0: cluster, index} of text.matchAll(CLUSTER)) {
+    foldedText += foldForMatching(cluster);
+    while (sources.length < foldedText.length) {
+      sources.push({start: index, end: index + cluster.length});
+    }
+  }
+  return Array.from(foldedText.matchAll(pattern), ({0: match, index}) => ({
+    start: sources[index].start,
+    end: sources[index + match.length - 1].end,
+  }));
+}
+
+/** Splits `text` into [{text, isMatch}], marking the original characters that match. */
+export function highlightMatches(text, pattern) {
+  const segments = [];
+  let offset = 0;
+  const ranges =
+    foldForMatching(text).search(pattern) === -1
+      ? []
+      : findMatchRanges(text, pattern);
+  for (const {start, end} of ranges) {
+    segments.push(
+      {text: text.slice(offset, start), isMatch: false},
+      {text: text.slice(Math.max(start, offset), end), isMatch: true},
+    );
+    offset = end;
+  }
+  segments.push({text: text.slice(offset), isMatch: false});
+  return segments.filter(segment => segment.text !== '');
+}
+
+// Windows overlap, so that a match across a window's end lies inside the next one.
+function findFirstMatchOffset(text, pattern) {
+  for (let start = 0; start < text.length; start += WINDOW_LENGTH / 2) {
+    const window = text.slice(start, start + WINDOW_LENGTH);
+    if (foldForMatching(window).search(pattern) !== -1) {
+      // A window may start inside a word, which is no word start.
+      const range = findMatchRanges(window, pattern).find(
+        match => start === 0 || match.start > 0,
+      );
+      if (range) {
+        return start + range.start;
+      }
+    }
+  }
+  return 0;
+}
+
+/** Returns the highlighted segments of a short excerpt around the first match. */
+export function buildSnippet(text, pattern) {
+  const matchOffset = findFirstMatchOffset(text, pattern);
+  const contextStart = Math.max(matchOffset - LEADING_CONTEXT_LENGTH, 0);
+  const wordOffset = text.slice(contextStart, matchOffset).indexOf(' ') + 1;
+  const start = contextStart > 0 ? contextStart + wordOffset : 0;
+  const excerpt = text
+    .slice(start, start + SNIPPET_LENGTH)
+    .replace(/^[\udc00-\udfff]|[\ud800-\udbff]$/g, '')
+    .replace(/\s+/g, ' ');
+  const prefix = start > 0 ? '… ' : '';
+  const suffix = start + SNIPPET_LENGTH < text.length ? ' …' : '';
+  return highlightMatches(prefix + excerpt + suffix, pattern);
+}
