@@ -1,0 +1,110 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import ActionSheet, {ScrollView, useSheetRef} from 'react-native-actions-sheet';
+import {useReducedMotion} from 'react-native-reanimated';
+import {RADIUS, SCREEN_PADDING} from '../../theme/tokens';
+import {IconButton} from '../controls/icon_button';
+import {Text} from '../controls/text';
+import {ToastHost} from '../controls/toast_host';
+import {createStyles} from '../hooks/use_theme';
+
+/** Returns `closeSheet(result?)`. An object passed as `result` resolves showSheet. */
+export function useCloseSheet() {
+  const sheetRef = useSheetRef();
+  return result => sheetRef.current.hide(result);
+}
+
+/**
+ * The frame of every sheet: a handle, a title and Close. `header` stays above
+ * the scrolling `children`. Pass `isScrollable={false}` to bring your own list.
+ * `onRequestClose()` may return false to keep the sheet open. Other props reach ActionSheet.
+ */
+export function Sheet({
+  title,
+  header,
+  isScrollable = true,
+  onRequestClose,
+  children,
+  ...props
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const closeSheet = useCloseSheet();
+  const isMotionReduced = useReducedMotion();
+
+  function requestClose() {
+    if (onRequestClose?.() ?? true) {
+      closeSheet();
+    }
+  }
+
+  return (
+    <ActionSheet
+      gestureEnabled
+      animated={!isMotionReduced}
+      defaultOverlayOpacity={0.4}
+      containerStyle={styles.container}
+      indicatorStyle={styles.handle}
+      backdropProps={{accessible: false, focusable: false, 'aria-hidden': true}}
+      ExtraOverlayComponent={<ToastHost />}
+      onRequestClose={onRequestClose}
+      {...props}>
+      <View style={styles.titleRow} onAccessibilityEscape={requestClose}>
+        <Text
+          variant="heading1"
+          role="heading"
+          numberOfLines={2}
+          style={styles.title}>
+          {title}
+        </Text>
+        <IconButton
+          icon="x"
+          size={20}
+          color="textSecondary"
+          label={t('common.close')}
+          onPress={requestClose}
+        />
+      </View>
+      {header && <View style={styles.header}>{header}</View>}
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </ActionSheet>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  container: {
+    maxWidth: 560,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
+  handle: {
+    width: 36,
+    height: 5,
+    marginTop: 8,
+    marginBottom: 0,
+    backgroundColor: colors.border,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SCREEN_PADDING,
+    paddingRight: 8,
+    paddingVertical: 6,
+  },
+  title: {flex: 1},
+  header: {paddingHorizontal: SCREEN_PADDING, paddingBottom: 12},
+  content: {
+    gap: 12,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingBottom: SCREEN_PADDING,
+  },
+}));
