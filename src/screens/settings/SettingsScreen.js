@@ -1,0 +1,56 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Avatar} from '../../components/controls/avatar';
+import {Card} from '../../components/controls/card';
+import {Row} from '../../components/controls/row';
+import {SectionHeader} from '../../components/controls/section_header';
+import {ScreenHeader} from '../../components/header/screen_header';
+import {useStore} from '../../components/hooks/use_store';
+import {Screen} from '../../components/layout/screen';
+import {ScrollContent} from '../../components/layout/scroll_content';
+import {ThemePicker} from '../../components/profile/theme_picker';
+import {LANGUAGES} from '../../i18n/languages';
+
+export const SettingsScreen = observer(function SettingsScreen({navigation}) {
+  const {t} = useTranslation();
+  const {name, language} = useStore().settings;
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.settings')} />
+      <ScrollContent>
+        <Card style={styles.profile}>
+          <Row
+            leading={<Avatar size={48} />}
+            title={name}
+            subtitle={t('settings.profileDetail')}
+            hasChevron
+            onPress={() => navigation.navigate('Profile')}
+          />
+        </Card>
+        <SectionHeader title={t('settings.appearance')} />
+        <View style={styles.appearance}>
+          <ThemePicker />
+          <Card>
+            <Row
+              icon="languages"
+              title={t('settings.language')}
+              value={
+                language
+                  ? LANGUAGES[language].name
+                  : t('settings.deviceLanguage')
+              }
+              hasChevron
+              onPress={() => navigation.navigate('Language')}
+            />
+          </Card>
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  profile: {marginTop: 4},
+  appearance: {gap: 10},
+});
