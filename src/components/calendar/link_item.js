@@ -1,0 +1,5 @@
+import {LinkCell} from '../cells/link_cell';
+
+export function LinkItem({entry: link}) {
+  return <LinkCell link={link} />;
+}
