@@ -1,0 +1,154 @@
+import {saveRecords} from '../database/records';
+import {
+  getSyncRecords,
+  hasImportingRecord,
+  saveSyncRecords,
+  setInitialBase,
+} from '../database/sync_records';
+import {getAttachmentLocalPath} from '../utils/attachment_paths';
+import {groupItems, indexById} from '../utils/collections';
+import {SyncError} from '../utils/sync_error';
+import {saveConflictCopy} from './conflict_copies';
+import {isSameValue} from './merge_fields';
+import {mergeRecord} from './merge_record';
+import {getRecordsById, getSyncedFields} from './record_fields';
+import {isValidFields} from './record_validation';
+
+// A push can land and lose its response. Its write id then shows in the remote record.
+const isPendingLanded = ({pendingSnapshot}, remote) =>
+  Boolean(pendingSnapshot) &&
+  remote.writeIds.includes(pendingSnapshot.writeIds.at(-1));
+
+function getLocalFields(type, id, fields, stored) {
+  if (type === 'attachment') {
+    return {
+      localPath:
+        stored?.localPath ?? getAttachmentLocalPath(id, fields.fileName),
+    };
+  }
+  return type === 'document' ? {version: (stored?.version ?? 0) + 1} : {};
+}
+
+// Returns the new `syncRecord`, the `record` to store if it changes, and the `losingBody`.
+function mergeRemoteRecord(remote, stored, previous = {}) {
+  const {id, type, serverTag, writeIds} = remote;
+  const isLanded = isPendingLanded(previous, remote);
+  const base = isLanded
+    ? previous.pendingSnapshot.fields
+    : (previous.baseSnapshot ?? null);
+  const local = getSyncedFields(type, stored);
+  const syncRecord = {
+    id,
+    type,
+    serverTag,
+    writeIds,
+    documentId: previous.documentId,
+  };
+
+  if (!isValidFields(type, remote.fields)) {
+    // The local version, if there is one, replaces the unreadable record.
+    return {syncRecord: {...syncRecord, isDirty: local !== null}};
+  }
+  if (remote.fields === null) {
+    const deferral = local && {
+      baseSnapshot: base,
+      isDirty: !isSameValue(base, local),
+      deferredDeletion: remote.isPurged ? 'purge' : 'delete',
+    };
+    return {
+      syncRecord: {
+        ...syncRecord,
+        isPurged: isLanded && previous.isPurged,
+        ...deferral,
+      },
+    };
+  }
+
+  const remoteFields = getSyncedFields(type, remote.fields);
+  const {fields, losingBody} = mergeRecord(type, {
+    base,
+    local,
+    remote: remoteFields,
+  });
+  return {
+    syncRecord: {
+      ...syncRecord,
+      documentId:
+        type === 'document' ? id : (fields ?? remoteFields).documentId,
+      baseSnapshot: remoteFields,
+      isDirty: !isSameValue(fields, remoteFields),
+      isPurged: fields === null && previous.isPurged,
+    },
+    record: isSameValue(fields, local)
+      ? null
+      : {...fields, ...getLocalFields(type, id, fields, stored), id},
+    losingBody,
+    fields,
+  };
+}
+
+async function saveLosingBody(transaction, {syncRecord, fields, losingBody}) {
+  const {id, documentId} = syncRecord;
+  const copy = await saveConflictCopy(transaction, {
+    originalId: id,
+    documentId,
+    sortKey: fields.sortKey,
+    losingBody,
+  });
+  if (copy) {
+    // Another device can make the same copy. This is then their common version.
+    await setInitialBase(transaction, copy.id, getSyncedFields('block', copy));
+  }
+}
+
+/** Merges one pulled page into the database. Tombstones wait for applyDeletions. */
+export async function mergePage(transaction, remoteRecords) {
+  const syncRecords = indexById(
+    await getSyncRecords(
+      transaction,
+      remoteRecords.map(remote => remote.id),
+    ),
+  );
+  const changedRecords = remoteRecords.filter(
+    ({id, serverTag}) => syncRecords.get(id)?.serverTag !== serverTag,
+  );
+  if (changedRecords.length === 0) {
+    return;
+  }
+  // Cancelling a restore purges what it added, which must not reach the server's records.
+  const ownerIds = changedRecords.map(
+    ({id, fields}) =>
+      fields?.documentId ?? syncRecords.get(id)?.documentId ?? id,
+  );
+  if (await hasImportingRecord(transaction, ownerIds)) {
+    throw new SyncError('importing');
+  }
+
+  const storedRecords = await getRecordsById(transaction, changedRecords);
+  const results = changedRecords.map(remote =>
+    mergeRemoteRecord(
+      remote,
+      storedRecords.get(remote.id),
+      syncRecords.get(remote.id),
+    ),
+  );
+  const changedResults = results.filter(result => result.record);
+  for (const [type, group] of groupItems(
+    changedResults,
+    result => result.syncRecord.type,
+  )) {
+    await saveRecords(
+      transaction,
+      type,
+      group.map(result => result.record),
+      {isDirty: false},
+    );
+  }
+  await saveSyncRecords(
+    transaction,
+    results.map(result => result.syncRecord),
+  );
+  for (const result of results.filter(({losingBody}) => losingBody)) {
+    await saveLosingBody(transaction, result);
+  }
+}

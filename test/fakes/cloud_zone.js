@@ -1,0 +1,98 @@
+import {SyncError} from '../../src/utils/sync_error';
+
+const getStoredBytes = stored =>
+  stored ? stored.payload.length + (stored.assetBase64?.length ?? 0) : 0;
+
+/** One CloudKit record zone: the latest version of each record, in the order of change. */
+export function createCloudZone(zoneId) {
+  const records = new Map();
+  // The id at index n made change n + 1. An entry is null once a later change replaces it.
+  const changeLog = [];
+  let cursorGeneration = 0;
+  let usedBytes = 0;
+
+  function parseCursor(cursor) {
+    const [cursorZoneId, generation, changeNumber] = cursor.split('/');
+    if (cursorZoneId !== zoneId || Number(generation) !== cursorGeneration) {
+      throw new SyncError('cursorExpired');
+    }
+    return Number(changeNumber);
+  }
+
+  return {
+    zoneId,
+    records,
+
+    expireCursors() {
+      cursorGeneration += 1;
+    },
+
+    /** Saves `{id, payload, assetBase64}` if `serverTag` is still the tag of the stored version. */
+    saveRecord({serverTag, ...record}, quotaBytes) {
+      const {id} = record;
+      const previous = records.get(id);
+      if ((previous?.serverTag ?? null) !== serverTag) {
+        return {id, status: previous ? 'conflict' : 'missing'};
+      }
+      const addedBytes = getStoredBytes(record) - getStoredBytes(previous);
+      if (addedBytes > 0 && usedBytes + addedBytes > quotaBytes) {
+        return {id, status: 'failed', code: 'quotaExceeded'};
+      }
+      usedBytes += addedBytes;
+      if (previous) {
+        changeLog[previous.changeNumber - 1] = null;
+      }
+      const changeNumber = changeLog.push(id);
+      records.set(id, {
+        ...record,
+        changeNumber,
+        serverTag: `${zoneId}-${changeNumber}`,
+      });
+      return {id, status: 'saved', serverTag: records.get(id).serverTag};
+    },
+
+    /** Returns a page of changes. CloudKit promises no order, so each page is reversed. */
+    listChanges(cursor, pageSize) {
+      let changeNumber = cursor === null ? 0 : parseCursor(cursor);
+      const changes = [];
+      for (
+        ;
+        changeNumber < changeLog.length && changes.length < pageSize;
+        changeNumber += 1
+      ) {
+        const stored = records.get(changeLog[changeNumber]);
+        if (stored) {
+          changes.unshift(stored);
+        }
+      }
+      return {
+        changes,
+        cursor: `${zoneId}/${cursorGeneration}/${changeNumber}`,
+        hasMore: changeNumber < changeLog.length,
+      };
+    },
+  };
+}
+
+/** The iCloud service that fake devices share. Tests can change its limits at any time. */
+export function createFakeCloud(limits) {
+  const zonesByAccount = new Map();
+  let zoneCount = 0;
+  return {
+    pageSize: 200,
+    maxBatchRecords: 400,
+    maxBatchBytes: 2 * 1024 * 1024,
+    maxRecordBytes: 1024 * 1024,
+    quotaBytes: Infinity,
+    ...limits,
+    getZone: accountId => zonesByAccount.get(accountId),
+    deleteZone: accountId => zonesByAccount.delete(accountId),
+    openZone(accountId) {
+      if (!zonesByAccount.has(accountId)) {
+        zoneCount += 1;
+        zonesByAccount.set(accountId, createCloudZone(`zone${zoneCount}`));
+      }
+      return zonesByAccount.get(accountId);
+    },
+  };
+}
