@@ -5,6 +5,7 @@ import {createTimeOrderedId} from '../utils/ids';
 import {AttachmentsStore} from './AttachmentsStore';
 import {BackupStore} from './BackupStore';
 import {BillingStore} from './BillingStore';
+import {BlocksStore} from './BlocksStore';
 import {CalendarStore} from './CalendarStore';
 import {DocumentsStore} from './DocumentsStore';
 import {EditorStore} from './EditorStore';
@@ -22,6 +23,7 @@ const STORES = {
   settings: SettingsStore,
   toast: ToastStore,
   documents: DocumentsStore,
+  blocks: BlocksStore,
   attachments: AttachmentsStore,
   library: LibraryStore,
   links: LinksStore,

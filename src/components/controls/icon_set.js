@@ -143,6 +143,8 @@ import UploadIcon from 'lucide-react-native/icons/upload';
 import UserIcon from 'lucide-react-native/icons/user';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import XIcon from 'lucide-react-native/icons/x';
+import ZoomInIcon from 'lucide-react-native/icons/zoom-in';
+import ZoomOutIcon from 'lucide-react-native/icons/zoom-out';
 
 export const ICONS = {
   archive: ArchiveIcon,
@@ -289,4 +291,6 @@ export const ICONS = {
   user: UserIcon,
   'wifi-off': WifiOffIcon,
   x: XIcon,
+  'zoom-in': ZoomInIcon,
+  'zoom-out': ZoomOutIcon,
 };

@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {TodaySection} from '../../components/calendar/today_section';
 import {Button} from '../../components/controls/button';
 import {EmptyState} from '../../components/controls/empty_state';
 import {QueryPlaceholder} from '../../components/controls/query_placeholder';
+import {FavoritesSection} from '../../components/favorites/favorites_section';
 import {TabHeader} from '../../components/header/tab_header';
 import {useBottomInset} from '../../components/hooks/use_bottom_inset';
 import {useLiveQuery} from '../../components/hooks/use_live_query';
@@ -41,6 +43,8 @@ export function HomeScreen() {
       <ScrollContent
         bottomPadding={hasDocuments ? FLOATING_BUTTON_CLEARANCE : 24}>
         <Greeting />
+        <FavoritesSection />
+        <TodaySection />
         {!recentDocuments && <QueryPlaceholder query={recentQuery} />}
         {recentDocuments?.length === 0 && (
           <EmptyState

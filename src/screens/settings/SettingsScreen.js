@@ -1,10 +1,13 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {SubscriptionSection} from '../../components/billing/subscription_section';
+import {CalendarSettingsRow} from '../../components/calendar/calendar_settings_row';
 import {Avatar} from '../../components/controls/avatar';
 import {Card} from '../../components/controls/card';
 import {Row} from '../../components/controls/row';
 import {SectionHeader} from '../../components/controls/section_header';
+import {CardShapePicker} from '../../components/favorites/card_shape_picker';
 import {ScreenHeader} from '../../components/header/screen_header';
 import {useStore} from '../../components/hooks/use_store';
 import {Screen} from '../../components/layout/screen';
@@ -31,6 +34,7 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
         <SectionHeader title={t('settings.appearance')} />
         <View style={styles.appearance}>
           <ThemePicker />
+          <CardShapePicker />
           <Card>
             <Row
               icon="languages"
@@ -45,6 +49,11 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
             />
           </Card>
         </View>
+        <SectionHeader title={t('settings.documents')} />
+        <Card>
+          <CalendarSettingsRow />
+        </Card>
+        <SubscriptionSection />
       </ScrollContent>
     </Screen>
   );

@@ -29,6 +29,13 @@ const TABS = [
     getComponent: () => require('../links/LinksScreen').LinksScreen,
   },
   {
+    name: 'Calendar',
+    labelKey: 'tabs.calendar',
+    icon: 'calendar',
+    symbol: 'calendar',
+    getComponent: () => require('../calendar/CalendarScreen').CalendarScreen,
+  },
+  {
     name: 'Search',
     labelKey: 'tabs.search',
     icon: 'search',
