@@ -1,5 +1,7 @@
-import {createFakeBilling} from './billing.fake';
+import {createPersistentBilling} from './persistent_billing';
 import {createArchive} from './stand_ins/archive';
+import {BlockInput} from './stand_ins/block_input';
+import {createCalendarSources} from './stand_ins/calendar_sources';
 import {createConnectivity} from './stand_ins/connectivity';
 import {openDatabase} from './stand_ins/database';
 import {
@@ -15,6 +17,7 @@ import {dialogs} from './stand_ins/dialogs';
 import {createPdf, deliverFile} from './stand_ins/downloads';
 import {openFileSystem} from './stand_ins/file_system';
 import {createBinaryFiles, createFiles} from './stand_ins/files';
+import {fonts} from './stand_ins/fonts';
 import {Formula} from './stand_ins/formula';
 import {createKeyCommands} from './stand_ins/key_commands';
 import {Menu} from './stand_ins/menu';
@@ -33,6 +36,7 @@ export async function createPreviewServices() {
     archive: createArchive(files, createBinaryFiles(fileSystem)),
     share: {shareFile: file => deliverFile(fileSystem, file)},
     pdf: createPdf(fileSystem),
+    fonts,
     browser,
     dialogs,
     clipboard,
@@ -40,9 +44,11 @@ export async function createPreviewServices() {
     connectivity: createConnectivity(),
     locale,
     system,
-    billing: createFakeBilling(),
+    billing: await createPersistentBilling(settingsStorage),
     keyCommands: createKeyCommands(),
+    calendarSources: createCalendarSources(),
     components: {
+      BlockInput,
       Formula,
       Menu,
       NativeTabs: null,

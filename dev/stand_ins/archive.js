@@ -1,14 +1,9 @@
 import {unzipSync, zipSync} from 'fflate';
 import {isEntryIncluded} from '../../src/formats/archive_extraction';
+import {throwIfAborted} from '../../src/utils/cancellation';
 
 function createZipError(code, message) {
   return Object.assign(new Error(message), {code});
-}
-
-function throwIfAborted(signal) {
-  if (signal?.aborted) {
-    throw createZipError('ERR_CANCELLED', 'Operation cancelled');
-  }
 }
 
 function inflateArchive(bytes, options) {

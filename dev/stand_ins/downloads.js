@@ -23,6 +23,7 @@ const PRINT_JOB_TYPE = 'text/html;print-job';
 /** A page cannot write a PDF, so the file holds the HTML until it is printed. */
 export function createPdf({putBlob}) {
   return {
+    hasNativeMargins: false,
     createPdf: ({html, target}) =>
       putBlob(target, new Blob([html], {type: PRINT_JOB_TYPE})),
   };

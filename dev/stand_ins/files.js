@@ -1,7 +1,7 @@
 import mimeTypes from 'mime/lite';
 import {CACHE_DIRECTORY, DOCUMENT_DIRECTORY} from './file_system';
 
-function encodeBase64(blob) {
+export function encodeBase64(blob) {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result.split(',').at(-1));

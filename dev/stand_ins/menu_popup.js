@@ -1,5 +1,6 @@
 import {useLayoutEffect, useRef, useState} from 'react';
 import {createPortal} from 'react-dom';
+import {Icon} from '../../src/components/controls/icon';
 
 const EDGE_MARGIN_PX = 12;
 
@@ -53,7 +54,16 @@ export function MenuPopup({anchor, rootMenu, onClose}) {
           className={action.isDestructive ? 'destructive' : undefined}
           disabled={action.isDisabled}
           onClick={() => selectAction(action)}>
+          {action.isSelected && <Icon name="check" size={16} />}
           <span>{action.title}</span>
+          {action.icon && (
+            <Icon
+              name={action.icon}
+              size={19}
+              color={action.isDestructive ? 'danger' : 'text'}
+            />
+          )}
+          {action.actions && <Icon name="chevron-right" size={16} />}
         </button>
       ))}
     </dialog>,

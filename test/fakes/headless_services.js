@@ -2,6 +2,7 @@ import {createFakeBilling} from '../../dev/billing.fake';
 import {createArchive} from '../../dev/stand_ins/archive';
 import {createConnectivity} from '../../dev/stand_ins/connectivity';
 import {createFakeBrowser} from './browser';
+import {createFakeCalendarSources} from './calendar_source';
 import {createFakeCrypto} from './crypto';
 import {
   createFakeClipboard,
@@ -12,6 +13,7 @@ import {
 } from './device';
 import {createFakeDialogs} from './dialogs';
 import {binaryFiles, createFakeFiles} from './files';
+import {createFakeFonts} from './fonts';
 import {createFakeKeyCommands} from './key_commands';
 import {createFakePdf} from './pdf';
 import {createFakePickers} from './pickers';
@@ -35,6 +37,7 @@ export function createHeadlessServices({directory, ...overrides}) {
     archive: createArchive(files, binaryFiles),
     share: createFakeShare(),
     pdf: createFakePdf(),
+    fonts: createFakeFonts(),
     browser: createFakeBrowser(),
     dialogs: createFakeDialogs(),
     clipboard: createFakeClipboard(),
@@ -44,6 +47,7 @@ export function createHeadlessServices({directory, ...overrides}) {
     system: createFakeSystem(),
     billing: createFakeBilling(),
     keyCommands: createFakeKeyCommands(),
+    calendarSources: createFakeCalendarSources(),
     ...overrides,
   };
 }

@@ -4,6 +4,7 @@ import fs from 'node:fs';
 export function createFakePdf() {
   const printJobs = [];
   return {
+    hasNativeMargins: false,
     printJobs,
     async createPdf(options) {
       printJobs.push(options);

@@ -1,3 +1,4 @@
+import {FakeBlockInput} from './block_input';
 import {FakeFormula} from './formula';
 import {createHeadlessServices} from './headless_services';
 import {FakeMenu} from './menu';
@@ -7,6 +8,7 @@ export function createFakeServices({components, ...options}) {
   return {
     ...createHeadlessServices(options),
     components: {
+      BlockInput: FakeBlockInput,
       Formula: FakeFormula,
       Menu: FakeMenu,
       NativeTabs: null,

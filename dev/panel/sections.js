@@ -1,0 +1,11 @@
+import {BillingSection} from './billing_section';
+import {CalendarSection} from './calendar_section';
+import {LibrarySection} from './library_section';
+import {NetworkSection} from './network_section';
+
+export const PANEL_SECTIONS = [
+  LibrarySection,
+  BillingSection,
+  CalendarSection,
+  NetworkSection,
+];

@@ -1,0 +1,9 @@
+/** React Native's AbortSignal has no throwIfAborted. */
+export function throwIfAborted(signal) {
+  if (signal?.aborted) {
+    throw Object.assign(new Error('The signal was aborted'), {
+      name: 'AbortError',
+      code: 'ERR_CANCELLED',
+    });
+  }
+}
