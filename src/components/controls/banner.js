@@ -3,7 +3,13 @@ import {RADIUS} from '../../theme/tokens';
 import {useTheme} from '../hooks/use_theme';
 import {Row} from './row';
 
-/** A notice inside a screen. `tone` is 'notice' or 'danger'. Other props are a Row's. */
+const TONES = {
+  notice: {iconColor: 'text', getFill: colors => colors.cardTints[0]},
+  success: {iconColor: 'success', getFill: colors => colors.cardTints[2]},
+  danger: {iconColor: 'danger', getFill: colors => colors.dangerSoft},
+};
+
+/** A notice inside a screen. `tone` is a key of TONES. Other props are a Row's. */
 export function Banner({
   title,
   message,
@@ -13,22 +19,18 @@ export function Banner({
   ...props
 }) {
   const {colors} = useTheme();
-  const isDanger = tone === 'danger';
+  const {iconColor, getFill} = TONES[tone];
   return (
     <Row
       role={props.onPress ? 'button' : 'alert'}
       aria-live="polite"
       icon={icon}
-      iconColor={isDanger ? 'danger' : 'text'}
+      iconColor={iconColor}
       title={title}
       subtitle={message}
       hasChevron={Boolean(props.onPress)}
       {...props}
-      style={[
-        styles.banner,
-        {backgroundColor: isDanger ? colors.dangerSoft : colors.cardTints[0]},
-        style,
-      ]}
+      style={[styles.banner, {backgroundColor: getFill(colors)}, style]}
     />
   );
 }

@@ -14,6 +14,7 @@ import {Screen} from '../../components/layout/screen';
 import {ScrollContent} from '../../components/layout/scroll_content';
 import {ThemePicker} from '../../components/profile/theme_picker';
 import {LANGUAGES} from '../../i18n/languages';
+import {BackupSettingsRow} from '../backup/BackupSettingsRow';
 
 export const SettingsScreen = observer(function SettingsScreen({navigation}) {
   const {t} = useTranslation();
@@ -52,6 +53,7 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
         <SectionHeader title={t('settings.documents')} />
         <Card>
           <CalendarSettingsRow />
+          <BackupSettingsRow />
         </Card>
         <SubscriptionSection />
       </ScrollContent>
