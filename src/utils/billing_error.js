@@ -15,3 +15,7 @@ export class BillingError extends Error {
     this.code = code;
   }
 }
+
+/** Any other failure of a store call means that the store is unavailable. */
+export const getBillingErrorCode = error =>
+  error instanceof BillingError ? error.code : 'unavailable';

@@ -20,10 +20,10 @@ export function useDocumentLimit() {
         if (!(error instanceof DocumentLimitError)) {
           throw error;
         }
+        const unlockResult = billing.requestUnlock(error.addedCount);
+        navigation.navigate('Paywall');
+        return (await unlockResult) ? runWithinLimit(action) : undefined;
       }
-      const unlockResult = billing.requestUnlock();
-      navigation.navigate('Paywall');
-      return (await unlockResult) ? runWithinLimit(action) : undefined;
     },
     [billing, navigation],
   );

@@ -1,0 +1,100 @@
+import {observer} from 'mobx-react';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {PaywallIntro} from '../../components/billing/paywall_intro';
+import {PaywallNotice} from '../../components/billing/paywall_notice';
+import {PlanList} from '../../components/billing/plan_list';
+import {RemoveExamplesRow} from '../../components/billing/remove_examples_row';
+import {RenewalTerms} from '../../components/billing/renewal_terms';
+import {useDocumentUsage} from '../../components/billing/use_document_usage';
+import {usePaywallExit} from '../../components/billing/use_paywall_exit';
+import {usePlans} from '../../components/billing/use_plans';
+import {usePurchaseActions} from '../../components/billing/use_purchase_actions';
+import {Button} from '../../components/controls/button';
+import {IconButton} from '../../components/controls/icon_button';
+import {useStore} from '../../components/hooks/use_store';
+import {Screen} from '../../components/layout/screen';
+import {ScrollContent} from '../../components/layout/scroll_content';
+
+// Below this window height, the illustration would push Subscribe off the screen.
+const MIN_ILLUSTRATED_HEIGHT = 800;
+
+export const PaywallScreen = observer(function PaywallScreen({navigation}) {
+  const {t} = useTranslation();
+  const {height, fontScale} = useWindowDimensions();
+  const {activeOperation, entitlement, isSubscribed} = useStore().billing;
+  const usage = useDocumentUsage();
+  const {plans, errorCode, retry} = usePlans();
+  const {notice, hasPurchased, purchase, restore} = usePurchaseActions();
+  const {isOpenedForPlanChange} = usePaywallExit({usage, hasPurchased});
+  const [chosenId, setChosenId] = useState(null);
+
+  const currentId =
+    isOpenedForPlanChange && isSubscribed ? entitlement.plan : null;
+  const selectedId = chosenId ?? plans?.find(plan => plan.id !== currentId)?.id;
+
+  return (
+    <Screen>
+      <IconButton
+        icon="x"
+        label={t('common.close')}
+        onPress={() => navigation.goBack()}
+        style={styles.close}
+      />
+      <ScrollContent bottomPadding={0} style={styles.content}>
+        <PaywallIntro
+          usage={usage}
+          isPlanChange={isOpenedForPlanChange}
+          hasIllustration={height / fontScale >= MIN_ILLUSTRATED_HEIGHT}
+        />
+        <PlanList
+          plans={plans}
+          errorCode={errorCode}
+          selectedId={selectedId}
+          currentId={currentId}
+          onSelect={setChosenId}
+        />
+        {!isSubscribed && usage?.exampleCount > 0 && (
+          <RemoveExamplesRow exampleCount={usage.exampleCount} />
+        )}
+        <View style={styles.spacer} />
+        {notice && <PaywallNotice notice={notice} />}
+        <View>
+          {errorCode ? (
+            <Button
+              label={t('common.retry')}
+              icon="refresh-cw"
+              onPress={retry}
+            />
+          ) : (
+            <Button
+              label={
+                isOpenedForPlanChange
+                  ? t('billing.changePlan')
+                  : t('billing.subscribe')
+              }
+              isBusy={activeOperation === 'purchase'}
+              isDisabled={!selectedId || activeOperation === 'restore'}
+              onPress={() => purchase(selectedId)}
+            />
+          )}
+          <Button
+            variant="plain"
+            label={t('billing.restore')}
+            isBusy={activeOperation === 'restore'}
+            isDisabled={activeOperation === 'purchase'}
+            onPress={restore}
+          />
+          <RenewalTerms />
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  close: {alignSelf: 'flex-end', marginTop: 4, marginRight: 9},
+  content: {maxWidth: 480, justifyContent: 'center', gap: 10},
+  spacer: {flexGrow: 1, maxHeight: 80},
+});
