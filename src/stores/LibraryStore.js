@@ -1,4 +1,10 @@
-import {flow, getEnv, getRoot, getSnapshot, types} from 'mobx-state-tree';
+import {
+  applySnapshot,
+  getEnv,
+  getRoot,
+  getSnapshot,
+  types,
+} from 'mobx-state-tree';
 import {moveFavorite, toggleFavorite} from '../database/favorites';
 import {SORT_FIELDS} from '../database/library';
 import {duplicateDocument} from './library/duplicate_document';
@@ -28,13 +34,12 @@ export const LibraryStore = types
       );
 
     return {
-      start: flow(function* start() {
-        Object.assign(
-          self,
-          JSON.parse(yield services.settingsStorage.getItem(STORAGE_KEY)),
-        );
-        yield self.resume();
-      }),
+      async load() {
+        const preferences = await services.settingsStorage.getItem(STORAGE_KEY);
+        applySnapshot(self, JSON.parse(preferences) ?? {});
+      },
+
+      start: () => self.resume(),
 
       // Another device may have restored or edited a document that looks expired here.
       async resume() {

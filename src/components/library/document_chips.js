@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatShortDate} from '../../i18n/formatting';
 import {MIN_TOUCH_TARGET} from '../../theme/tokens';
 import {getFolder} from '../../utils/folder_tree';
-import {usePlaceOnDay} from '../calendar/use_place_on_day';
+import {usePlaceOnDay} from '../hooks/use_place_on_day';
 import {Chip} from '../controls/chip';
 import {useLiveQuery} from '../hooks/use_live_query';
 import {useStore} from '../hooks/use_store';

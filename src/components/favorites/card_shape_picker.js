@@ -1,0 +1,70 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Text} from '../controls/text';
+import {Touchable} from '../controls/touchable';
+import {useSafeAction} from '../hooks/use_safe_action';
+import {useStore} from '../hooks/use_store';
+import {createStyles, useTheme} from '../hooks/use_theme';
+import {CardShape} from './card_shape';
+
+const SHAPES = ['circle', 'square', 'rounded', 'hexagon'];
+
+/** Chooses the shape of the favorite cards on Home. */
+export const CardShapePicker = observer(function CardShapePicker({style}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {settings} = useStore();
+  const styles = useStyles();
+  const runAction = useSafeAction();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('library.favorites.shapeLabel')}
+      style={[styles.options, style]}>
+      {SHAPES.map((shape, index) => {
+        const isSelected = shape === settings.cardShape;
+        return (
+          <Touchable
+            key={shape}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => runAction(() => settings.setCardShape(shape))}
+            style={styles.option}>
+            <View style={[styles.frame, isSelected && styles.selectedFrame]}>
+              <CardShape
+                shape={shape}
+                size={50}
+                color={colors.cardTints[index]}
+              />
+            </View>
+            <Text
+              variant="caption"
+              color={isSelected ? 'text' : 'textSecondary'}
+              style={styles.label}>
+              {t(`library.favorites.shapes.${shape}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+});
+
+const useStyles = createStyles(({colors}) => ({
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    gap: 4,
+  },
+  option: {alignItems: 'center', gap: 3},
+  frame: {
+    padding: 5,
+    borderRadius: 17,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  selectedFrame: {borderColor: colors.accent},
+  label: {textAlign: 'center'},
+}));

@@ -1,0 +1,4 @@
+export const LIBRARY_ROUTES = [
+  {name: 'Folder', getComponent: () => require('./FolderScreen').FolderScreen},
+  {name: 'Trash', getComponent: () => require('./TrashScreen').TrashScreen},
+];
