@@ -1,5 +1,5 @@
 import {findEmphasis} from './inline_emphasis';
-import {compareStarts, tokenizeInline} from './inline_tokens';
+import {compareStarts, isPaddedCode, tokenizeInline} from './inline_tokens';
 import {hasUrlHint} from './url_matching';
 
 const SYNTAX_HINT_PATTERN = /[*_`\\]|~~|\]\(/;
@@ -9,13 +9,11 @@ const WORD_CHARACTER_PATTERN = /[A-Za-z\d]/;
 
 function findCodeRange(text, {start, end, markerLength}) {
   const code = text.slice(start + markerLength, end - markerLength);
-  // As in CommonMark, one space on each side pads code such as `` `a` ``.
-  const isPadded = code[0] === ' ' && code.endsWith(' ') && code.trim() !== '';
   return {
     style: 'code',
     start,
     end,
-    markerLength: markerLength + Number(isPadded),
+    markerLength: markerLength + Number(isPaddedCode(code)),
   };
 }
 

@@ -10,6 +10,10 @@ const BACKTICK_RUN_PATTERN = /`+/g;
 const LINK_TAIL_PATTERN =
   /\]\(([^\s()]*(?:\([^\s()]*\)[^\s()]*){0,8})(?: "[^"\n]{0,1000}")?\)/y;
 
+/** As in CommonMark, one space on each side pads code such as `` `a` ``. */
+export const isPaddedCode = code =>
+  code.length > 2 && code[0] === ' ' && code.endsWith(' ');
+
 /** Returns findCloser(start, length), for calls with an increasing `start`. */
 function createBacktickIndex(text) {
   const startsByLength = new Map();

@@ -1,5 +1,5 @@
 import {escapeInline, getPlainText} from '../../utils/inline_markdown';
-import {MARKER_CHARACTERS} from '../../utils/inline_tokens';
+import {isPaddedCode, MARKER_CHARACTERS} from '../../utils/inline_tokens';
 
 /** Exporters escape far more than is needed, and the editor shows each backslash. */
 function removeRedundantEscapes(text, unescapedText) {
@@ -43,9 +43,7 @@ export class InlineWriter {
 
   writeCode(code, fence) {
     const needsPadding =
-      code[0] === '`' ||
-      code.endsWith('`') ||
-      (code[0] === ' ' && code.endsWith(' ') && code.trim() !== '');
+      code[0] === '`' || code.endsWith('`') || isPaddedCode(code);
     const padding = needsPadding ? ' ' : '';
     this.writeSource(fence + padding + code + padding + fence);
   }

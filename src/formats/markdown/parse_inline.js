@@ -2,7 +2,12 @@ import {getPlainText} from '../../utils/inline_markdown';
 import {resolveDestination} from '../../utils/inline_tokens';
 import {normalizeUrl} from '../../utils/urls';
 import {InlineWriter} from './inline_writer';
-import {decodePath, encodeDestination, hasScheme} from './references';
+import {
+  decodePath,
+  encodeDestination,
+  hasBalancedParentheses,
+  hasScheme,
+} from './references';
 import {tokenizeInlineSource} from './tokenizer';
 
 const CONVERSION_HINT_PATTERN = /[\\&<[\n]/;
@@ -12,10 +17,9 @@ const isLineEdge = token => !token || BREAK_TYPES.has(token.type);
 
 /** Returns an http(s) destination in the form that `[label](url)` can hold. */
 function getLinkDestination(href) {
-  const isBalanced = !/[()]/.test(href.replace(/\([^()]*\)/, ''));
   const destination = encodeDestination(
     href.trim(),
-    isBalanced ? /\s/g : /[\s()]/g,
+    hasBalancedParentheses(href) ? /\s/g : /[\s()]/g,
   );
   return resolveDestination(destination) ? destination : null;
 }

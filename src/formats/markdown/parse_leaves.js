@@ -1,4 +1,3 @@
-import {getPlainText, parseInline} from '../../utils/inline_markdown';
 import {normalizeUrl} from '../../utils/urls';
 import {getWebCardKind} from '../../utils/web_cards';
 import {
@@ -8,7 +7,7 @@ import {
   LIST_MARKERS,
 } from './block_syntax';
 import {parseDay} from './front_matter';
-import {convertInline} from './parse_inline';
+import {tokenizeInlineSource} from './tokenizer';
 
 const CHECKBOX_PATTERN = /^\[([ xX])\](?:\s+|$)/;
 const DUE_DAY_PATTERN = new RegExp(
@@ -48,27 +47,24 @@ export function parseCheckbox(source, item, marker) {
   return text.slice(0, dueMatch.index).trimEnd();
 }
 
-const createWebCard = (url, text) => ({
-  type: 'webCard',
-  content: {url, kind: getWebCardKind(url) ?? 'page', text},
-});
-
-/** Returns the card for a paragraph of `<url>` or a commented link, else null. */
-export function parseWebCard(source, context) {
-  if (source[0] === '<' && /^<https?:\/\/[^<>]*>$/i.test(source)) {
-    const url = normalizeUrl(source.slice(1, -1));
-    return url && createWebCard(url, '');
-  }
-  if (source[0] !== '[' || !source.endsWith(`) ${CARD_COMMENT}`)) {
+/** Returns the card for a paragraph of one link and CARD_COMMENT, else null. */
+export function parseWebCard(source, {environment}) {
+  if (!source.endsWith(CARD_COMMENT)) {
     return null;
   }
-  const {parts} = convertInline(
-    source.slice(0, -CARD_COMMENT.length),
-    context,
-    {},
-  );
-  const [text] = parts;
-  const isText = parts.length === 1 && typeof text === 'string';
-  const url = isText && parseInline(text).find(span => span.url)?.url;
-  return url ? createWebCard(url, getPlainText(text)) : null;
+  const linkSource = source.slice(0, -CARD_COMMENT.length).trimEnd();
+  const [opener, ...tokens] = tokenizeInlineSource(linkSource, environment);
+  const isLink =
+    opener?.type === 'link_open' &&
+    tokens.findIndex(({type}) => type === 'link_close') === tokens.length - 1;
+  const url = isLink && normalizeUrl(opener.attrGet('href'));
+  if (!url) {
+    return null;
+  }
+  const label = tokens.map(token => token.content).join('');
+  const text = opener.markup === 'autolink' ? '' : label;
+  return {
+    type: 'webCard',
+    content: {url, kind: getWebCardKind(url) ?? 'page', text},
+  };
 }

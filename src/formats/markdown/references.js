@@ -11,6 +11,9 @@ export const isDocumentPath = path =>
 
 export const hasScheme = href => /^[A-Za-z][A-Za-z\d+.-]+:/.test(href);
 
+export const hasBalancedParentheses = href =>
+  !/[()]/.test(href.replace(/\([^()]*\)/, ''));
+
 /** Percent-decodes `href`. A stray percent sign, as in `50%.png`, stays. */
 export function decodePath(href) {
   return href.replace(/(?:%[\dA-Fa-f]{2}){1,1000}/g, sequence => {

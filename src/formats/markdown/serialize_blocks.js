@@ -52,9 +52,11 @@ function serializeFormula({text}) {
 }
 
 function serializeWebCard({url, text}) {
-  return text.trim() === ''
-    ? `<${encodeDestination(url, /[\s<>]/g)}>`
-    : `[${serializePlainText(text)}](${serializeUrl(url)}) ${CARD_COMMENT}`;
+  const link =
+    text.trim() === ''
+      ? `<${encodeDestination(url, /[<>]/g)}>`
+      : `[${serializePlainText(text)}](${serializeUrl(url)})`;
+  return `${link} ${CARD_COMMENT}`;
 }
 
 /** Without a `path`, as when copied, an attachment leaves only its caption or name. */

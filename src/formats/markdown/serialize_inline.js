@@ -1,24 +1,24 @@
 import {escapeInline, parseInline} from '../../utils/inline_markdown';
 import {resolveDestination} from '../../utils/inline_tokens';
 import {EMPTY_TEXT} from './block_syntax';
-import {encodeDestination} from './references';
+import {hasBalancedParentheses} from './references';
 
 // Characters that are plain text in the app but syntax in CommonMark: backticks,
 // the start of an HTML tag, autolink or entity, and backslashes.
-const TEXT_SYNTAX_PATTERN =
-  /[`[\]]|<(?=[^\s=-]|$)|&(?=#?\w+;)|\\(?![A-Za-z\d])/g;
+const TEXT_SYNTAX_PATTERN = /[`[\]]|<(?=[^\s=-]|$)|&|\\(?![A-Za-z\d])/g;
+const MAX_ENTITY_LENGTH = 40;
 const BRACKET_SYNTAX_PATTERN = /\][(\]:]|^\[[ xX]\]/;
 const BLOCK_SYNTAX_PATTERN =
   /^(?:#{1,6}(?=\s|$)|[>|]|[-+*](?=\s|$)|[-=:][-=:|\s]*$|\*[*\s]*$|_[_\s]*$|~~~|\$\$)/;
 
 const encodeEntity = character => `&#${character.charCodeAt(0)};`;
 
+/** Escapes the URL or title between the parentheses of a link. */
 export function serializeUrl(url) {
-  const isBalanced = !/[()]/.test(url.replace(/\([^()]*\)/, ''));
-  return encodeDestination(url, isBalanced ? /\s/g : /[\s()]/g).replace(
-    /\\|&(?=#?\w+;)/g,
-    '\\$&',
-  );
+  const pattern = hasBalancedParentheses(url)
+    ? /\\|&(?=#?\w+;)/g
+    : /[\\()]|&(?=#?\w+;)/g;
+  return url.replace(pattern, '\\$&');
 }
 
 function serializeMarker(marker) {
@@ -28,13 +28,18 @@ function serializeMarker(marker) {
   }
   // Other readers take a destination without a scheme for a relative path.
   const url = /^https?:/i.test(tail[1]) ? tail[1] : resolveDestination(tail[1]);
-  return `](${serializeUrl(url)}${tail[2]?.replace(/\\|&(?=#?\w+;)/g, '\\$&') ?? ''})`;
+  return `](${serializeUrl(url)}${serializeUrl(tail[2] ?? '')})`;
+}
+
+function isSyntax(text, index, hasBracketSyntax) {
+  if (text[index] === '&') {
+    return /^&#?\w+;/.test(text.slice(index, index + MAX_ENTITY_LENGTH));
+  }
+  return hasBracketSyntax || !'[]'.includes(text[index]);
 }
 
 function escapeSpans(text) {
-  const escapesBrackets = BRACKET_SYNTAX_PATTERN.test(text);
-  const escapeCharacter = character =>
-    escapesBrackets || !'[]'.includes(character) ? `\\${character}` : character;
+  const hasBracketSyntax = BRACKET_SYNTAX_PATTERN.test(text);
   const spans = parseInline(text);
   return spans
     .map((span, index) => {
@@ -43,12 +48,14 @@ function escapeSpans(text) {
       }
       const isEscaped =
         spans[index - 1]?.isMarker && spans[index - 1].text === '\\';
-      const escapedLength = isEscaped ? 1 : 0;
-      const source =
-        span.text.slice(0, escapedLength) +
-        span.text
-          .slice(escapedLength)
-          .replace(TEXT_SYNTAX_PATTERN, escapeCharacter);
+      const source = span.text.replace(
+        TEXT_SYNTAX_PATTERN,
+        (character, offset) =>
+          (offset > 0 || !isEscaped) &&
+          isSyntax(text, span.start + offset, hasBracketSyntax)
+            ? `\\${character}`
+            : character,
+      );
       const precedesLink =
         spans[index + 1]?.isMarker && spans[index + 1].text === '[';
       return precedesLink ? source.replace(/!$/, '\\!') : source;

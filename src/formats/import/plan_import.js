@@ -1,0 +1,99 @@
+import {groupItems} from '../../utils/collections';
+import {MAX_TEXT_BYTES} from '../../utils/limits';
+import {collectEntries} from './collect_entries';
+import {throwIfAborted} from './import_error';
+import {isSystemPath} from './paths';
+import {createReferenceIndex} from './reference_index';
+import {detectSource} from './sources';
+
+export const getImportDirectory = files => `${files.cacheDirectory}/import`;
+
+// Shallow paths come first, so that a bare name resolves to the topmost file.
+function sortEntries(entries) {
+  return entries
+    .map(entry => ({entry, depth: entry.path.split('/').length}))
+    .sort(
+      (first, second) =>
+        first.depth - second.depth ||
+        (first.entry.path < second.entry.path ? -1 : 1),
+    )
+    .map(({entry}) => entry);
+}
+
+async function addCollection(plan, entries, signal) {
+  const source = detectSource(entries.map(entry => entry.path));
+  const entriesByPath = new Map(entries.map(entry => [entry.path, entry]));
+  const collection = {source};
+  const targets = [];
+  for (const entry of sortEntries(entries)) {
+    throwIfAborted(signal);
+    const {path, sizeBytes} = entry;
+    if (isSystemPath(path) || source.isMetadata(path)) {
+      continue;
+    }
+    if (!source.isNote(path)) {
+      targets.push({entry});
+      plan.attachmentEntries.push({
+        entry,
+        unusedReason: source.getUnusedReason(path),
+      });
+      continue;
+    }
+    const description = await source.describeNote(entry, entriesByPath);
+    const reason =
+      sizeBytes > MAX_TEXT_BYTES ? 'noteTooLarge' : description.skipReason;
+    if (reason) {
+      plan.skipped.push({reason, name: description.title});
+    } else {
+      const note = {
+        ...description,
+        index: plan.notes.length,
+        entry,
+        collection,
+      };
+      plan.notes.push(note);
+      targets.push({entry, note});
+    }
+  }
+  let findTarget;
+  // Built on first use: many imports have no reference to resolve.
+  collection.findTarget = (reference, sourcePath) =>
+    (findTarget ??= createReferenceIndex(targets))(reference, sourcePath);
+  collection.assetsByPrefix = groupItems(
+    targets.filter(target => !target.note).map(target => target.entry),
+    ({path}) => /^.*?\.text(?:bundle|pack)\/assets\//i.exec(path)?.[0],
+  );
+}
+
+/**
+ * Finds the notes in `collections` (see collect_entries.js) without reading their
+ * text. Returns the plan for runImport: {notes, attachmentEntries, skipped}. A
+ * note has `index`, `title`, `folderNames` and `isTrashed`; a skipped item has
+ * `reason` and `name`.
+ */
+export async function buildImportPlan(collections, {signal} = {}) {
+  const plan = {notes: [], attachmentEntries: [], skipped: []};
+  for (const entries of collections) {
+    await addCollection(plan, entries, signal);
+  }
+  return plan;
+}
+
+/**
+ * Unpacks `pickedFiles` into getImportDirectory(files), which the caller removes
+ * when it is done with the plan. Writes nothing to the library.
+ */
+export async function planImport(services, pickedFiles, {signal} = {}) {
+  const {files} = services;
+  const directory = getImportDirectory(files);
+  try {
+    await files.remove(directory);
+    const collections = await collectEntries(services, pickedFiles, {
+      directory,
+      signal,
+    });
+    return await buildImportPlan(collections, {signal});
+  } finally {
+    await Promise.all(pickedFiles.map(file => files.remove(file.path)));
+  }
+}

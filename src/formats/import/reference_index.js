@@ -1,0 +1,80 @@
+import {decodePath} from '../markdown/references';
+import {
+  getDirectoryPrefix,
+  getFileName,
+  normalizePath,
+  removeExtension,
+  resolvePath,
+} from './paths';
+
+// Bounds the search among files of one name, such as `index.md` or `Untitled.png`.
+const MAX_NAME_CANDIDATES = 50;
+
+const getKey = path => normalizePath(path).toLowerCase();
+
+/** Returns the spellings to try: decoded before raw, whole before `Note#Heading`. */
+function listSpellings({href, isWiki}) {
+  const paths = [href, href.split('#')[0]];
+  // Bear writes a link to a heading as [[Title/Heading]].
+  return isWiki
+    ? [...paths, href.split('/')[0]]
+    : paths.flatMap(path => [decodePath(path), path]);
+}
+
+/**
+ * Indexes the targets of one collection, each {entry, note?}. Returns
+ * findTarget(reference, sourcePath), which resolves by path, then by name.
+ */
+export function createReferenceIndex(targets) {
+  const targetsByPath = new Map();
+  const targetsByKey = new Map();
+  const targetsByName = new Map();
+  for (const target of targets) {
+    const {entry, note} = target;
+    const key = getKey(entry.path);
+    targetsByPath.set(entry.path, target);
+    (note ? [key, removeExtension(key)] : [key]).forEach(pathKey =>
+      targetsByKey.set(pathKey, target),
+    );
+    for (const name of new Set([
+      getFileName(key),
+      getKey(note?.title ?? getFileName(key)),
+    ])) {
+      const namesakes = targetsByName.get(name) ?? [];
+      if (namesakes.length < MAX_NAME_CANDIDATES) {
+        targetsByName.set(name, [...namesakes, target]);
+      }
+    }
+  }
+
+  function findByPath(spelling, sourcePath) {
+    const path = resolvePath(
+      getDirectoryPrefix(sourcePath),
+      normalizePath(spelling),
+    );
+    return path && (targetsByPath.get(path) ?? targetsByKey.get(getKey(path)));
+  }
+
+  function findByName(spelling, {isWiki}) {
+    const key = getKey(spelling).replace(/^(?:\.{0,2}\/)+/, '');
+    const namesakes = targetsByName.get(getFileName(key)) ?? [];
+    const endsWithKey = ({entry}) =>
+      [entry.path, removeExtension(entry.path)].some(path =>
+        `/${getKey(path)}`.endsWith(`/${key}`),
+      );
+    // [[Title/Heading]] must not resolve to an unrelated note named Heading.
+    const isNameEnough = !isWiki || !key.includes('/');
+    return (
+      namesakes.find(endsWithKey) ?? (isNameEnough ? namesakes[0] : undefined)
+    );
+  }
+
+  return function findTarget(reference, sourcePath) {
+    const spellings = listSpellings(reference).filter(Boolean);
+    const targetsInOrder = [
+      ...spellings.map(spelling => findByPath(spelling, sourcePath)),
+      ...spellings.map(spelling => findByName(spelling, reference)),
+    ];
+    return targetsInOrder.find(Boolean) ?? null;
+  };
+}
