@@ -22,6 +22,13 @@ const TABS = [
     getComponent: () => require('../home/HomeScreen').HomeScreen,
   },
   {
+    name: 'Library',
+    labelKey: 'tabs.library',
+    icon: 'library',
+    symbol: 'books.vertical',
+    getComponent: () => require('../library/LibraryScreen').LibraryScreen,
+  },
+  {
     name: 'Links',
     labelKey: 'tabs.links',
     icon: 'link',

@@ -1,7 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {useKeyCommand} from '../../components/hooks/use_key_command';
 import {useNewDocument} from '../../components/hooks/use_new_document';
+import {useWideLayout} from '../../components/hooks/use_wide_layout';
 import {showTab, useCurrentRoute} from '../../components/layout/navigation_ref';
+import {Sidebar} from '../../components/sidebar/sidebar';
 import {ROUTES} from './routes';
 
 /**
@@ -12,6 +14,7 @@ import {ROUTES} from './routes';
 export function Workspace({children}) {
   const {name, params} = useCurrentRoute();
   const openNewDocument = useNewDocument();
+  const isWide = useWideLayout();
   const isFullScreen = ROUTES.some(
     route => route.name === name && route.options?.isFullScreen,
   );
@@ -29,6 +32,7 @@ export function Workspace({children}) {
 
   return (
     <View style={styles.workspace}>
+      {isWide && !isFullScreen && <Sidebar />}
       <View style={styles.screens}>{children}</View>
     </View>
   );
