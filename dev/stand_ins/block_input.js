@@ -1,0 +1,86 @@
+import {useImperativeHandle, useRef} from 'react';
+import {StyleSheet, Text, TextInput, View} from 'react-native';
+
+// On a phone, a tap on a button leaves the input focused.
+function keepFocus(event) {
+  if (
+    document.activeElement?.dataset.blockInput &&
+    !event.target.closest('input, textarea')
+  ) {
+    event.preventDefault();
+  }
+}
+
+document.addEventListener('mousedown', keepFocus, true);
+
+/** A transparent textarea over the styled text, since a textarea has no children. */
+export function BlockInput({
+  ref,
+  text,
+  revision,
+  children,
+  style,
+  cursorColor,
+  onKeyPress,
+  onBlur,
+  ...props
+}) {
+  const inputRef = useRef(null);
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus: () => inputRef.current.focus({preventScroll: true}),
+      setSelection: (start, end) =>
+        inputRef.current.setSelectionRange(start, end),
+    }),
+    [],
+  );
+
+  function handleKeyPress(event) {
+    const {selectionStart: start, selectionEnd: end} = event.target;
+    if (event.key === 'Backspace' && !event.nativeEvent.isComposing) {
+      props.onSelectionChange({nativeEvent: {selection: {start, end}}});
+      // The browser would delete from the joined text, which renders first.
+      if (end === 0) {
+        event.preventDefault();
+      }
+      onKeyPress(event);
+    }
+  }
+
+  // A phone's menu leaves the input focused; the preview's returns the focus on closing.
+  function handleBlur({relatedTarget}) {
+    if (!relatedTarget?.closest('[role=menu]')) {
+      onBlur();
+    }
+  }
+
+  return (
+    <View>
+      <Text aria-hidden style={style}>
+        {children}
+        {'\u200B'}
+      </Text>
+      <TextInput
+        ref={inputRef}
+        multiline
+        value={text}
+        dataSet={{blockInput: true, revision}}
+        {...props}
+        onKeyPress={handleKeyPress}
+        onBlur={handleBlur}
+        style={[style, styles.input, {caretColor: cursorColor}]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...StyleSheet.absoluteFillObject,
+    color: 'transparent',
+    overflow: 'hidden',
+    outlineStyle: 'none',
+    textDecorationLine: 'none',
+  },
+});

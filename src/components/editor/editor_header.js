@@ -1,0 +1,111 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {TITLE_ID} from '../../editor/block_sequence';
+import {clearCompleted, uncheckAll} from '../../editor/checklist_commands';
+import {IconButton} from '../controls/icon_button';
+import {MenuButton} from '../controls/menu_button';
+import {ScreenHeader} from '../header/screen_header';
+import {usePlaceOnDay} from '../hooks/use_place_on_day';
+import {useSafeAction} from '../hooks/use_safe_action';
+import {useStore} from '../hooks/use_store';
+import {useDocumentActions} from '../library/use_document_actions';
+import {showSheet} from '../sheets/show_sheet';
+import {useComputed} from './use_computed';
+
+const hasCompletedItems = ({view}) =>
+  [...view.outline.summaries.values()].some(
+    ({completedIds}) => completedIds.length > 0,
+  );
+
+export const EditorHeader = observer(function EditorHeader({
+  session,
+  actions,
+  onDelete,
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {editor, toast} = useStore();
+  const {editTags, toggleFavorite, move, duplicate} = useDocumentActions();
+  const placeOnDay = usePlaceOnDay();
+  const runAction = useSafeAction();
+  const {document, documentId, view} = session;
+  const hasCompleted = useComputed(hasCompletedItems, session);
+
+  const afterSaving = action => async () => {
+    actions.hideKeyboard();
+    await editor.flushDrafts();
+    action(session.document);
+  };
+  const openRoute = name =>
+    afterSaving(() => navigation.navigate(name, {documentId}));
+
+  const copyText = () =>
+    runAction(async () => {
+      await editor.clipboard.copyDocument({
+        title: view.blocks.get(TITLE_ID).content.text,
+        blocks: view.blocks.getVisible(),
+      });
+      toast.show({message: t('editor.copied')});
+    });
+
+  const createItem = (id, icon, onPress, fields) => ({
+    id,
+    title: t(`editor.menu.${id}`),
+    icon,
+    onPress,
+    ...fields,
+  });
+  const items = [
+    createItem('tags', 'tag', afterSaving(editTags)),
+    createItem('placeOnDay', 'calendar', afterSaving(placeOnDay)),
+    createItem('move', 'folder-input', afterSaving(move)),
+    createItem('duplicate', 'copy', afterSaving(duplicate)),
+    createItem(
+      'export',
+      'share',
+      afterSaving(() => showSheet('export', {documentId})),
+    ),
+    createItem('copyText', 'clipboard', copyText),
+    createItem('selectBlocks', 'square-dashed', () =>
+      actions.selectBlock(view.targetIds[0] ?? view.topRowId),
+    ),
+    hasCompleted &&
+      createItem('clearCompleted', 'list-x', () =>
+        session.runCommand(clearCompleted, view.outline.ids),
+      ),
+    hasCompleted &&
+      createItem('uncheckAll', 'square', () => session.runCommand(uncheckAll)),
+    createItem('completedItems', 'check-check', actions.showCompletedItems),
+    createItem('delete', 'trash-2', afterSaving(onDelete), {
+      isDestructive: true,
+    }),
+  ];
+
+  return (
+    <ScreenHeader>
+      <IconButton
+        icon="book-open"
+        label={t('editor.read')}
+        onPress={openRoute('Reader')}
+      />
+      <IconButton
+        icon="presentation"
+        label={t('editor.present')}
+        onPress={openRoute('Presenter')}
+      />
+      <IconButton
+        icon="star"
+        color={document.isFavorite ? 'accent' : 'text'}
+        isFilled={Boolean(document.isFavorite)}
+        label={t(
+          document.isFavorite
+            ? 'library.actions.unfavorite'
+            : 'library.actions.favorite',
+        )}
+        onPress={() => toggleFavorite(document)}
+      />
+      <MenuButton label={t('common.more')} actions={items.filter(Boolean)} />
+    </ScreenHeader>
+  );
+});

@@ -1,0 +1,121 @@
+import {isTextBlock} from '../../editor/block_content';
+import {TITLE_ID} from '../../editor/block_sequence';
+import {RowGeometry} from '../../editor/row_geometry';
+
+const REVEAL_MARGIN = 16;
+// Rows that mount around the target shift it, so a reveal follows it this long.
+const REVEAL_DURATION_MS = 400;
+
+// Estimates err low, which mounts a few rows too many and never leaves a gap.
+function estimateHeight(block) {
+  return isTextBlock(block)
+    ? 32 + 24 * Math.floor(block.content.text.length / 90)
+    : 48;
+}
+
+/** The scroll position and row layout of the editor's list, kept outside React state. */
+export class ListScroller {
+  scrollView = null;
+  scrollTop = 0;
+  headerHeight = 0;
+  /** The part of the viewport that the keyboard covers. */
+  coveredHeight = 0;
+  target = null;
+  onScroll = null;
+
+  constructor({view, viewportHeight}) {
+    Object.assign(this, {view, viewportHeight});
+    this.geometry = new RowGeometry({
+      getKey: id => view.rowKeys.get(id),
+      estimateHeight: id =>
+        view.blocks.get(id) ? estimateHeight(view.blocks.get(id)) : 0,
+    });
+  }
+
+  get visibleHeight() {
+    return this.viewportHeight - this.coveredHeight;
+  }
+
+  /** Returns the top of the row at `index` within the scrolled content. */
+  getRowTop(index) {
+    return this.headerHeight + this.geometry.getOffset(index);
+  }
+
+  setScrollTop(scrollTop) {
+    this.scrollTop = scrollTop;
+    this.view.topRowIndex = this.geometry.findBoundary(
+      scrollTop - this.headerHeight,
+    );
+    this.onScroll(this);
+  }
+
+  scrollTo(offset) {
+    const scrollTop = Math.max(0, offset);
+    if (Math.abs(scrollTop - this.scrollTop) >= 1) {
+      this.scrollView.scrollTo({y: scrollTop, animated: false});
+      this.setScrollTop(scrollTop);
+    }
+  }
+
+  handleRowLayout = (blockId, height) => {
+    // A covered screen can report empty rows.
+    if (height > 0) {
+      this.geometry.setHeight(blockId, height);
+      this.scheduleReveal();
+    }
+  };
+
+  /** Scrolls the least that shows the row, or with `isCentered` puts it in the upper third. */
+  revealRow(blockId, {isCentered = false} = {}) {
+    this.stopReveal();
+    this.target = {blockId, isCentered};
+    this.timer = setTimeout(
+      this.stopReveal,
+      REVEAL_DURATION_MS * (isCentered ? 3 : 1),
+    );
+    this.scheduleReveal();
+  }
+
+  stopReveal = () => {
+    this.target = null;
+    clearTimeout(this.timer);
+    cancelAnimationFrame(this.frame);
+  };
+
+  scheduleReveal = () => {
+    if (this.target) {
+      cancelAnimationFrame(this.frame);
+      this.frame = requestAnimationFrame(() =>
+        this.scrollTo(this.getRevealOffset(this.target)),
+      );
+    }
+  };
+
+  getRevealOffset({blockId, isCentered}) {
+    const index = this.geometry.ids.indexOf(blockId);
+    if (index < 0) {
+      return blockId === TITLE_ID ? 0 : this.scrollTop;
+    }
+    const top = this.getRowTop(index) - REVEAL_MARGIN;
+    const bottom = this.getRowTop(index + 1) + REVEAL_MARGIN;
+    const isInView =
+      top >= this.scrollTop && bottom <= this.scrollTop + this.visibleHeight;
+    if (isCentered && !(isInView && this.scrollTop === 0)) {
+      return top - this.visibleHeight / 3;
+    }
+    // For a row taller than the viewport the bounds swap, and any part of it will do.
+    const bounds = [top, bottom - this.visibleHeight];
+    const isTall = bounds[1] > bounds[0];
+    if (
+      isTall &&
+      top < this.scrollTop + this.visibleHeight &&
+      bottom > this.scrollTop
+    ) {
+      return this.scrollTop;
+    }
+    return Math.min(
+      Math.max(this.scrollTop, Math.min(...bounds)),
+      Math.max(...bounds),
+    );
+  }
+}

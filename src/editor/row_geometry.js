@@ -1,0 +1,98 @@
+/** The vertical layout of the editor's rows: measured heights, and estimates for the rest. */
+export class RowGeometry {
+  heights = new Map();
+  ids = [];
+  offsets = null;
+
+  constructor({getKey, estimateHeight}) {
+    Object.assign(this, {getKey, estimateHeight});
+  }
+
+  setRows(ids) {
+    this.ids = ids;
+    this.offsets = null;
+  }
+
+  // A row that takes over another's key keeps its view, and reports no new layout.
+  setHeight(id, height) {
+    this.heights.set(id, height).set(this.getKey(id), height);
+    this.offsets = null;
+  }
+
+  getHeight(id) {
+    return (
+      this.heights.get(this.getKey(id)) ??
+      this.heights.get(id) ??
+      this.estimateHeight(id)
+    );
+  }
+
+  /** Returns the top of the row at `index`; the row count gives the total height. */
+  getOffset(index) {
+    if (!this.offsets) {
+      this.offsets = [0];
+      this.ids.forEach((id, row) =>
+        this.offsets.push(this.offsets[row] + this.getHeight(id)),
+      );
+    }
+    return this.offsets[index];
+  }
+
+  /** Returns the index of the row at `offset`, clamped to the rows. */
+  findIndex(offset) {
+    let low = 0;
+    let high = this.ids.length - 1;
+    while (low < high) {
+      const middle = Math.ceil((low + high) / 2);
+      if (this.getOffset(middle) <= offset) {
+        low = middle;
+      } else {
+        high = middle - 1;
+      }
+    }
+    return low;
+  }
+
+  /** Returns the row boundary nearest to `offset`, from 0 to the row count. */
+  findBoundary(offset) {
+    const index = this.findIndex(offset);
+    return offset > (this.getOffset(index) + this.getOffset(index + 1)) / 2
+      ? index + 1
+      : index;
+  }
+
+  /**
+   * Returns what to render, in order: {id} for each row between the offsets
+   * `top` and `bottom` or in `pinnedIndexes`, and {spacerHeight} for each gap.
+   */
+  getItems({top, bottom, pinnedIndexes}) {
+    const first = this.findIndex(top);
+    const windowIndexes = Array.from(
+      {length: this.findIndex(bottom) - first + 1},
+      (_, step) => first + step,
+    );
+    const indexes = [
+      ...new Set([
+        ...windowIndexes,
+        ...pinnedIndexes.filter(index => index >= 0),
+      ]),
+    ];
+    const items = [];
+    let nextIndex = 0;
+    for (const index of [
+      ...indexes.sort((left, right) => left - right),
+      this.ids.length,
+    ]) {
+      if (index > nextIndex) {
+        items.push({
+          spacerHeight: this.getOffset(index) - this.getOffset(nextIndex),
+        });
+      }
+      if (index < this.ids.length) {
+        items.push({id: this.ids[index]});
+      }
+      nextIndex = index + 1;
+    }
+    return items;
+  }
+}

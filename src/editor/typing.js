@@ -1,0 +1,122 @@
+import {
+  countCharacters,
+  MAX_TEXT_BYTES,
+  MAX_TITLE_LENGTH,
+} from '../utils/limits';
+import {normalizeUrl} from '../utils/link_detection';
+import {createParagraph} from './block_content';
+import {TITLE_ID} from './block_sequence';
+import {canFormat, insertLink} from './format_commands';
+import {applyMarkdownShortcut} from './markdown_shortcuts';
+import {convertToWebCard, pasteBlocks} from './paste_commands';
+import {
+  getSelectionContext,
+  replaceSelection,
+  splitBlock,
+} from './text_commands';
+
+// A longer insertion is a paste or a dictation, and gets its own undo entry.
+const MAX_KEYSTROKE_LENGTH = 12;
+
+/** Counts without encoding, since `text` can be megabytes long. */
+function countUtf8Bytes(text) {
+  let byteCount = text.length;
+  for (let index = 0; index < text.length; index += 1) {
+    const code = text.charCodeAt(index);
+    const isSurrogate = code >= 0xd800 && code <= 0xdfff;
+    byteCount += Number(code >= 0x80) + Number(code >= 0x800 && !isSurrogate);
+  }
+  return byteCount;
+}
+
+const typeText = text => state => ({
+  ...replaceSelection(state, text),
+  typedText: text.length <= MAX_KEYSTROKE_LENGTH ? text : undefined,
+});
+
+function planTitleLine({head, tail}, text) {
+  if (text === '' || countCharacters(head + text + tail) <= MAX_TITLE_LENGTH) {
+    return {commands: [typeText(text)]};
+  }
+  return tail === ''
+    ? {
+        commands: [state => pasteBlocks(state, [createParagraph(text)])],
+        notice: 'titleContinued',
+      }
+    : {commands: [], notice: 'titleTooLong'};
+}
+
+function planLine(state, text) {
+  const context = getSelectionContext(state);
+  const {block} = context;
+  const {start, end} = state.selection;
+  if (block.id === TITLE_ID) {
+    return planTitleLine(context, text);
+  }
+  if (block.type === 'code' || text === '') {
+    return {commands: [typeText(text)]};
+  }
+  const label = block.content.text.slice(start, end).trim();
+  const url = /^https?:\/\/\S+$/i.test(text) && normalizeUrl(text);
+  if (url && label && state.isUserSelection && !normalizeUrl(label)) {
+    return {commands: [current => insertLink(current, {label, url})]};
+  }
+  return {
+    commands: [
+      typeText(text),
+      current =>
+        applyMarkdownShortcut(current, start) ??
+        convertToWebCard(current, text),
+    ],
+  };
+}
+
+/**
+ * Decides what replacing the selection with `insertedText` means: typing, Enter
+ * or a paste. Returns {commands, notice?}. Each command is one undo entry, so
+ * that Undo after an automatic conversion gives back the text. `notice` names
+ * the limit that applied. `clipboard` has `getCopiedBlocks(text)`, which may return
+ * null, and `parseBlocks(text)`; both give [{type, content}].
+ */
+export function planTextInput(state, insertedText, clipboard) {
+  if (countUtf8Bytes(insertedText) > MAX_TEXT_BYTES) {
+    return {commands: [], notice: 'pasteTooLarge'};
+  }
+  const text = insertedText.replace(/\r\n?/g, '\n');
+  const newlineIndex = text.indexOf('\n');
+  if (text === '\n') {
+    return {commands: [splitBlock]};
+  }
+  if (getSelectionContext(state).block.type === 'code') {
+    return planLine(state, text);
+  }
+  const copiedBlocks = clipboard.getCopiedBlocks(text);
+  if (copiedBlocks) {
+    return {commands: [current => pasteBlocks(current, copiedBlocks)]};
+  }
+  if (newlineIndex < 0) {
+    return planLine(state, text);
+  }
+  if (newlineIndex === text.length - 1) {
+    const plan = planLine(state, text.slice(0, -1));
+    return {
+      ...plan,
+      commands: plan.commands.length > 0 ? [...plan.commands, splitBlock] : [],
+    };
+  }
+  return {
+    commands: [current => pasteBlocks(current, clipboard.parseBlocks(text))],
+  };
+}
+
+/** Names the chooser that the keystroke `text` before the caret asks for, or returns null. */
+export function getTrigger(state, text) {
+  const {block, head, tail} = getSelectionContext(state);
+  if (!canFormat(block)) {
+    return null;
+  }
+  if (text === '/' && head + tail === '/') {
+    return 'blockChooser';
+  }
+  return text.endsWith('[') && head.endsWith('[[') ? 'documentLink' : null;
+}

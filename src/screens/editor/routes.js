@@ -1,0 +1,3 @@
+export const EDITOR_ROUTES = [
+  {name: 'Editor', getComponent: () => require('./EditorScreen').EditorScreen},
+];

@@ -1,0 +1,171 @@
+import {joinBackward} from '../../editor/text_commands';
+import {resolveInputEdit} from '../../editor/input_edits';
+
+// After this long a native input has certainly applied the rendered text.
+const NATIVE_UPDATE_TIMEOUT_MS = 500;
+// Android reports Backspace for autocorrect too, just before or after its change.
+const AUTOCORRECT_WINDOW_MS = 30;
+// A tap on another input reports blur before focus.
+const BLUR_DELAY_MS = 50;
+
+/** Translates the events of one native input into edits of an EditorSession. */
+export class InputController {
+  /** Increases when the input must drop what it shows for the rendered text. */
+  revision = 0;
+  changedAt = -Infinity;
+  timers = {};
+
+  /** `isBackspaceAmbiguous` is true on Android. */
+  constructor({session, rowKey, blockId, isBackspaceAmbiguous}) {
+    Object.assign(this, {
+      session,
+      view: session.view,
+      rowKey,
+      isBackspaceAmbiguous,
+      renderedId: blockId,
+    });
+    this.selection = {start: this.text.length, end: this.text.length};
+    /** What the native input last reported, or is known to show. */
+    this.reported = {text: this.text, caret: this.text.length};
+  }
+
+  // An event can arrive after the row's key moved to another block and before React rendered that.
+  get blockId() {
+    const caretId = this.view.selection?.blockId;
+    return caretId && this.view.rowKeys.get(caretId) === this.rowKey
+      ? caretId
+      : this.renderedId;
+  }
+
+  get text() {
+    return this.view.blocks.get(this.blockId)?.content.text;
+  }
+
+  get hasCaret() {
+    return this.view.focusedId === this.blockId;
+  }
+
+  startTimer(name, callback, delayMs) {
+    clearTimeout(this.timers[name]);
+    this.timers[name] = setTimeout(callback, delayMs);
+  }
+
+  stop() {
+    Object.values(this.timers).forEach(clearTimeout);
+  }
+
+  /** Call after each commit. Returns the selection that the input must take, or null. */
+  handleRender(blockId) {
+    this.renderedId = blockId;
+    clearTimeout(this.timers.update);
+    if (this.reported.text !== this.text) {
+      const confirmUpdate = () => {
+        this.reported = {text: this.text, caret: this.selection.end};
+      };
+      this.startTimer('update', confirmUpdate, NATIVE_UPDATE_TIMEOUT_MS);
+    }
+    if (!this.hasCaret || !this.view.isCaretPending) {
+      return null;
+    }
+    this.view.isCaretPending = false;
+    this.selection = this.view.selection;
+    if (this.reported.text === this.text) {
+      this.reported.caret = this.selection.end;
+    }
+    return this.selection;
+  }
+
+  handleChangeText = text => {
+    const {view, blockId, reported} = this;
+    if (this.text === undefined) {
+      return;
+    }
+    const selection = {
+      ...(this.hasCaret ? view.selection : this.selection),
+      blockId,
+    };
+    const isStale = reported.text !== this.text;
+    const edit = resolveInputEdit({
+      text,
+      current: {text: this.text, selection},
+      stale: isStale ? reported : null,
+      caret: view.hasFocus ? view.selection : selection,
+    });
+    this.reported = {text, caret: edit.nativeCaret};
+    if (edit.selection) {
+      clearTimeout(this.timers.backspace);
+      this.changedAt = Date.now();
+      this.session.insertText(edit.selection, edit.text);
+      this.selection = this.hasCaret ? view.selection : this.selection;
+    }
+    const isRewritten = this.text !== text;
+    this.expectedCaret = isRewritten ? edit.nativeCaret : null;
+    if (isRewritten) {
+      this.revision += 1;
+      view.notifyRow(this.blockId);
+    }
+    // Android applies a rendered text after its selection, and then reports it as a change.
+    const isEcho = isStale && !edit.selection && this.hasCaret;
+    if (view.hasFocus && (isRewritten || isEcho)) {
+      view.requestCaret(view.selection);
+    }
+  };
+
+  handleSelectionChange = ({nativeEvent: {selection}}) => {
+    const isForDiscardedText =
+      selection.start === this.expectedCaret &&
+      selection.end === this.expectedCaret;
+    this.expectedCaret = null;
+    if (isForDiscardedText || (this.hasCaret && this.view.isCaretPending)) {
+      return;
+    }
+    this.selection = selection;
+    if (this.reported.text === this.text) {
+      this.reported.caret = selection.end;
+    }
+    if (this.hasCaret) {
+      this.publishSelection();
+    }
+  };
+
+  publishSelection() {
+    const [start, end] = [this.selection.start, this.selection.end].map(
+      offset => Math.min(offset, this.text.length),
+    );
+    this.view.setSelection({blockId: this.blockId, start, end});
+  }
+
+  handleKeyPress = ({nativeEvent: {key}}) => {
+    if (key !== 'Backspace' || !this.isCaretAtStart()) {
+      return;
+    }
+    const join = () =>
+      this.isCaretAtStart() && this.session.runCommand(joinBackward);
+    if (!this.isBackspaceAmbiguous) {
+      join();
+    } else if (Date.now() - this.changedAt > AUTOCORRECT_WINDOW_MS) {
+      this.startTimer('backspace', join, AUTOCORRECT_WINDOW_MS);
+    }
+  };
+
+  isCaretAtStart() {
+    return this.hasCaret && this.view.selection.end === 0;
+  }
+
+  handleFocus = () => {
+    clearTimeout(this.timers.blur);
+    if (!this.hasCaret) {
+      this.publishSelection();
+    }
+  };
+
+  handleBlur = () => {
+    this.session.saver.flush();
+    this.startTimer(
+      'blur',
+      () =>
+        this.hasCaret && !this.view.isCaretPending && this.view.releaseFocus(),
+      BLUR_DELAY_MS,
+    );
+  };
+}
