@@ -14,6 +14,7 @@ import {
   getFileName,
   isSystemPath,
   normalizePath,
+  removeExtension,
 } from './paths';
 
 const ARCHIVE_EXTENSIONS = new Set(['zip', 'bear2bk', 'textpack']);
@@ -99,14 +100,22 @@ async function unpackArchive(job, filePath, prefix, depth) {
   return entryLists.flat();
 }
 
+/** Our own export is named after its document, which is always `document.md`. */
+function nameExportedDocument(entry, archiveName) {
+  return entry.path === 'document.md'
+    ? {...entry, displayName: removeExtension(normalizePath(archiveName))}
+    : entry;
+}
+
 async function collectArchive(job, {path, fileName}) {
   try {
-    return await unpackArchive(
+    const entries = await unpackArchive(
       job,
       path,
       getNestedPrefix(getFileName(fileName)),
       1,
     );
+    return entries.map(entry => nameExportedDocument(entry, fileName));
   } catch (error) {
     throwIfAborted(job.signal);
     throw error instanceof ArchiveError

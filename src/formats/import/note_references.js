@@ -31,7 +31,7 @@ export class NoteReferences {
   }
 
   attachEntry(entry, isEmbed) {
-    const fileName = getFileName(entry.path);
+    const fileName = this.note.collection.source.getDisplayName(entry.path);
     this.job.accountedEntries.add(entry);
     if (entry.sizeBytes > MAX_ATTACHMENT_BYTES) {
       return this.reportProblem('attachmentTooLarge', fileName);
@@ -87,7 +87,9 @@ export class NoteReferences {
       const content = isWiki ? {targetId, text: target.note.title} : {targetId};
       return {type: 'docLink', content};
     }
-    const name = getFileName(isWiki ? href : decodePath(href));
+    const name = collection.source.getDisplayName(
+      isWiki ? href : decodePath(href),
+    );
     // An anchor, Joplin's [[toc]] and a site path such as /about name no file.
     const namesFile = isWiki
       ? !/^(?:#|toc$)/i.test(href)

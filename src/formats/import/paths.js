@@ -1,6 +1,9 @@
 // Paths inside an import: relative, separated by "/", and in NFC.
 import {getFileExtension} from '../../utils/attachment_paths';
 
+/** The absolute directory into which picked files are unpacked. */
+export const getImportDirectory = files => `${files.cacheDirectory}/import`;
+
 export const normalizePath = path =>
   path.replaceAll('\\', '/').normalize('NFC');
 

@@ -2,11 +2,9 @@ import {groupItems} from '../../utils/collections';
 import {MAX_TEXT_BYTES} from '../../utils/limits';
 import {collectEntries} from './collect_entries';
 import {throwIfAborted} from './import_error';
-import {isSystemPath} from './paths';
+import {getImportDirectory, isSystemPath} from './paths';
 import {createReferenceIndex} from './reference_index';
 import {detectSource} from './sources';
-
-export const getImportDirectory = files => `${files.cacheDirectory}/import`;
 
 // Shallow paths come first, so that a bare name resolves to the topmost file.
 function sortEntries(entries) {
@@ -35,7 +33,10 @@ async function addCollection(plan, entries, signal) {
       targets.push({entry});
       plan.attachmentEntries.push({
         entry,
-        unusedReason: source.getUnusedReason(path),
+        skippedItem: {
+          reason: source.getUnusedReason(path),
+          name: source.getDisplayName(path),
+        },
       });
       continue;
     }
@@ -92,7 +93,9 @@ export async function planImport(services, pickedFiles, {signal} = {}) {
       directory,
       signal,
     });
-    return await buildImportPlan(collections, {signal});
+    const plan = await buildImportPlan(collections, {signal});
+    throwIfAborted(signal);
+    return plan;
   } finally {
     await Promise.all(pickedFiles.map(file => files.remove(file.path)));
   }

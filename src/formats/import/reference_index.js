@@ -14,7 +14,8 @@ const getKey = path => normalizePath(path).toLowerCase();
 
 /** Returns the spellings to try: decoded before raw, whole before `Note#Heading`. */
 function listSpellings({href, isWiki}) {
-  const paths = [href, href.split('#')[0]];
+  // Notion links a database view as a CSV file, but exports it as a page.
+  const paths = [href, href.split('#')[0], href.replace(/\.csv$/, '.md')];
   // Bear writes a link to a heading as [[Title/Heading]].
   return isWiki
     ? [...paths, href.split('/')[0]]
@@ -70,7 +71,7 @@ export function createReferenceIndex(targets) {
   }
 
   return function findTarget(reference, sourcePath) {
-    const spellings = listSpellings(reference).filter(Boolean);
+    const spellings = [...new Set(listSpellings(reference))].filter(Boolean);
     const targetsInOrder = [
       ...spellings.map(spelling => findByPath(spelling, sourcePath)),
       ...spellings.map(spelling => findByName(spelling, reference)),

@@ -11,7 +11,6 @@ import {convertNote} from './convert_note';
 import {discardImports} from './discard_imports';
 import {createFolderAllocator} from './folder_allocator';
 import {throwIfAborted} from './import_error';
-import {getFileName} from './paths';
 
 // A batch is one transaction, which an edit may have to wait for.
 const BATCH_LIMITS = {noteCount: 100, blockCount: 1500, attachmentCount: 20};
@@ -116,13 +115,16 @@ function createJob({database, files}, notes, tree, options) {
   return job;
 }
 
-export function listUnusedFiles(plan, accountedEntries = new Set()) {
+function listUnusedFiles(plan, accountedEntries) {
   return plan.attachmentEntries
     .filter(({entry}) => !accountedEntries.has(entry))
-    .map(({entry, unusedReason}) => ({
-      reason: unusedReason,
-      name: getFileName(entry.path),
-    }));
+    .map(({skippedItem}) => skippedItem);
+}
+
+/** Returns the result of runImport for a `plan` that has no notes. */
+export function createEmptyResult(plan) {
+  const skipped = plan.skipped.concat(listUnusedFiles(plan, new Set()));
+  return {documentIds: [], trashedIds: [], attachmentCount: 0, skipped};
 }
 
 /**

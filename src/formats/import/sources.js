@@ -26,12 +26,14 @@ const PLAIN_SOURCE = {
    * Returns {title, folderNames, fields?, isTrashed?, assetPrefix?, skipReason?}.
    * `fields` are document fields. Files under `assetPrefix` belong to the note, linked or not.
    */
-  describeNote: ({path}) => ({
-    title: removeExtension(getFileName(path)),
+  describeNote: ({path, displayName}) => ({
+    title: displayName ?? removeExtension(getFileName(path)),
     folderNames: getDirectoryNames(path),
   }),
   prepareMarkdown: markdown => markdown,
   getUnusedReason: () => 'unusedFile',
+  /** The name under which a file is attached or reported. */
+  getDisplayName: getFileName,
 };
 
 const OBSIDIAN_SOURCE = {
@@ -55,6 +57,8 @@ const NOTION_SOURCE = {
   }),
   prepareMarkdown: markdown =>
     markdown.replace(/^[ \t]*<\/?aside>[ \t]*$/gm, ''),
+  getDisplayName: path =>
+    getFileName(path).replace(/ [\da-f]{32}(?=(?:_all)?\.\w+$)/, ''),
   getUnusedReason: path =>
     ({csv: 'notionTable', html: 'notionHtml'})[getFileExtension(path)] ??
     'unusedFile',

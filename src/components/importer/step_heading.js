@@ -1,0 +1,27 @@
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../controls/text';
+import {PagesIllustration} from '../illustrations/pages_illustration';
+
+export function StepHeading({icon, title, message}) {
+  return (
+    <View style={styles.container}>
+      <PagesIllustration icon={icon} />
+      <Text
+        variant="heading1"
+        role="heading"
+        aria-live="polite"
+        style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="secondary" color="textSecondary" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {alignItems: 'center', gap: 6, paddingTop: 8, paddingBottom: 20},
+  title: {marginTop: 10, textAlign: 'center'},
+  message: {maxWidth: 320, textAlign: 'center'},
+});

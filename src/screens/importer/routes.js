@@ -1,0 +1,3 @@
+export const IMPORT_ROUTES = [
+  {name: 'Import', getComponent: () => require('./ImportScreen').ImportScreen},
+];
