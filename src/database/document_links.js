@@ -1,3 +1,4 @@
+import {foldText} from '../utils/search_text';
 import {DOCUMENT_ROW_COLUMNS, selectDocumentRows} from './document_rows';
 import {VISIBLE_DOCUMENT} from './sql';
 
@@ -18,3 +19,21 @@ export const listBacklinks = (reader, documentId) =>
      ORDER BY titleSortKey`,
     [documentId, documentId],
   );
+
+/**
+ * Lists the most recently edited visible documents whose title contains every
+ * word of `query`, ignoring case and accents.
+ */
+export function listLinkTargets(reader, {query, excludedId = null, limit}) {
+  // titleSortKey pads numbers with zeros, so digits are terms of their own.
+  const terms = foldText(query).match(/\d+|[^\s\d]+/g) ?? [];
+  return selectDocumentRows(
+    reader,
+    `SELECT ${DOCUMENT_ROW_COLUMNS} FROM documents
+     WHERE ${VISIBLE_DOCUMENT} AND documents.id IS NOT ? AND NOT EXISTS (
+       SELECT 1 FROM json_each(?) WHERE instr(titleSortKey, value) = 0
+     )
+     ORDER BY updatedAt DESC LIMIT ?`,
+    [excludedId, JSON.stringify(terms), limit],
+  );
+}

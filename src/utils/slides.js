@@ -2,7 +2,8 @@ function isSlideHeading(block) {
   return block.type === 'heading' && block.content.level === 1;
 }
 
-function hasContent({content}) {
+/** False for a text block or formula that holds only white space. */
+export function hasBlockContent({content}) {
   return Boolean(
     content.text?.trim() ||
     content.attachmentId ||
@@ -18,7 +19,7 @@ function hasContent({content}) {
  * a document with no other block has no slides.
  */
 export function splitIntoSlides(title, blocks) {
-  const contentBlocks = blocks.filter(hasContent);
+  const contentBlocks = blocks.filter(hasBlockContent);
   if (contentBlocks.length === 0) {
     return [];
   }

@@ -5,6 +5,7 @@ const MIN_CROP_HEIGHT = 120;
 const MIN_CROP_WIDTH = 240;
 
 const boundsCache = new WeakMap();
+const pathCache = new WeakMap();
 
 /** Rounds `value` to the stored precision of a tenth of a point. */
 export function roundCoordinate(value) {
@@ -162,3 +163,24 @@ export function eraseStrokes(strokes, {start, end, radius}) {
   }
   return remaining.length === strokes.length ? strokes : remaining;
 }
+
+/** Returns `[{path, color, width}]`, one for each run of strokes with the same style. */
+export function mergeStrokePaths(strokes) {
+  const runs = [];
+  for (const stroke of strokes) {
+    if (!pathCache.has(stroke)) {
+      pathCache.set(stroke, getStrokePath(stroke.points));
+    }
+    const {color, width} = stroke;
+    if (runs.at(-1)?.color !== color || runs.at(-1).width !== width) {
+      runs.push({path: '', color, width});
+    }
+    runs.at(-1).path += pathCache.get(stroke);
+  }
+  return runs;
+}
+
+/** True when both arrays hold the same stroke objects in the same order. */
+export const hasSameStrokes = (first, second) =>
+  first.length === second.length &&
+  first.every((stroke, index) => stroke === second[index]);

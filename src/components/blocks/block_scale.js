@@ -1,0 +1,6 @@
+import {createContext, useContext} from 'react';
+
+/** Multiplies the type size and spacing of blocks. Presenter provides a value above 1. */
+export const BlockScaleContext = createContext(1);
+
+export const useBlockScale = () => useContext(BlockScaleContext);

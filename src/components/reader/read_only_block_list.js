@@ -1,0 +1,53 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {getListOrdinals} from '../../utils/list_ordinals';
+import {useNearbyBlocks} from '../blocks/use_nearby_blocks';
+import {ReadOnlyBlock} from './read_only_block';
+
+const VIEWABILITY_CONFIG = {minimumViewTime: 0};
+const POSITION_MAINTENANCE = {disabled: true};
+
+const getBlockId = block => block.id;
+const getBlockType = block => block.type;
+
+/** The scrolling blocks of Reader or of one slide. `header`, `footer` and each row sit in `columnStyle`. */
+export function ReadOnlyBlockList({
+  blocks,
+  isLocked,
+  header,
+  footer,
+  columnStyle,
+  ...listProps
+}) {
+  const ordinals = useMemo(() => getListOrdinals(blocks), [blocks]);
+  const {nearbyBlockIds, onViewableItemsChanged} = useNearbyBlocks(blocks);
+
+  // The key keeps a recycled cell from showing the state of its previous block.
+  const renderBlock = ({item}) => (
+    <View style={columnStyle}>
+      <ReadOnlyBlock
+        key={item.id}
+        block={item}
+        ordinal={ordinals.get(item.id)}
+        nearbyBlockIds={nearbyBlockIds}
+        isLocked={isLocked}
+      />
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={blocks}
+      keyExtractor={getBlockId}
+      getItemType={getBlockType}
+      renderItem={renderBlock}
+      ListHeaderComponent={<View style={columnStyle}>{header}</View>}
+      ListFooterComponent={<View style={columnStyle}>{footer}</View>}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={onViewableItemsChanged}
+      maintainVisibleContentPosition={POSITION_MAINTENANCE}
+      {...listProps}
+    />
+  );
+}
