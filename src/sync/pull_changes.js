@@ -67,6 +67,7 @@ export async function pullChanges(context, accountId) {
   let hasMore = true;
   while (hasMore) {
     hasMore = await pullPage(context, accountId);
+    context.onPagePulled?.();
   }
   await applyDeletions(context);
 }

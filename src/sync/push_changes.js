@@ -1,7 +1,8 @@
 import {PUSH_STAGES} from '../database/sync_outbox';
 import {SyncError} from '../utils/sync_error';
+import {getByteCount} from '../utils/sync_transfer';
 import {prepareBatch, saveResults} from './pending_snapshots';
-import {attachAsset, getByteCount} from './record_assets';
+import {attachAsset} from './record_assets';
 
 // CloudKit accepts about 400 records and 2 MB in a request.
 const MAX_BATCH_RECORDS = 200;

@@ -6,18 +6,17 @@ import {
   getAttachmentLocalPath,
   getAttachmentPath,
 } from '../utils/attachment_paths';
+import {
+  getByteCount,
+  getTransferDirectory,
+  parseRemoteObject,
+} from '../utils/sync_transfer';
 import {isValidFields} from './record_validation';
 
 const MAX_INLINE_BYTES = 700 * 1024;
 
-/** The directory for assets on their way to or from the server. */
-export const getTransferDirectory = files => `${files.cacheDirectory}/sync`;
-
 export const removeTransferFiles = files =>
   files.remove(getTransferDirectory(files));
-
-export const getByteCount = value =>
-  new TextEncoder().encode(JSON.stringify(value)).length;
 
 export async function removeAttachmentFiles(files, attachments) {
   for (const attachment of attachments) {
@@ -41,14 +40,6 @@ export async function attachAsset(files, record, stored) {
   return {...record, fields: {}, hasExternalFields: true, assetPath};
 }
 
-function parseFields(json) {
-  try {
-    return JSON.parse(json);
-  } catch {
-    return {};
-  }
-}
-
 /** Returns `records` with the fields that traveled as an asset read back in. */
 export async function readExternalFields(files, records) {
   const completeRecords = [];
@@ -57,7 +48,7 @@ export async function readExternalFields(files, records) {
       record.hasExternalFields && record.assetPath
         ? {
             ...record,
-            fields: parseFields(await files.readText(record.assetPath)),
+            fields: parseRemoteObject(await files.readText(record.assetPath)),
           }
         : record,
     );

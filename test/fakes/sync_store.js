@@ -1,4 +1,7 @@
-import {getByteCount, getTransferDirectory} from '../../src/sync/record_assets';
+import {
+  getByteCount,
+  getTransferDirectory,
+} from '../../src/utils/sync_transfer';
 import {SyncError} from '../../src/utils/sync_error';
 import {createFakeCloud} from './cloud_zone';
 

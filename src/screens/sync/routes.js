@@ -1,0 +1,6 @@
+export const SYNC_ROUTES = [
+  {
+    name: 'SyncSettings',
+    getComponent: () => require('./SyncSettingsScreen').SyncSettingsScreen,
+  },
+];
