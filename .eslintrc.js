@@ -160,6 +160,7 @@ module.exports = {
                 'accessibilityHint',
               ],
             },
+            callees: {exclude: ['t', 'formatDate']},
             words: {exclude: ['[^a-zA-Z]+']},
           },
         ],

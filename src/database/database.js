@@ -1,6 +1,9 @@
 import {refreshDocumentSummaries} from './document_summaries';
 import {migrateDatabase} from './migrate';
 
+// 16 MB. A checkpoint writes a page once, however many commits changed it.
+const CHECKPOINT_PAGE_COUNT = 4000;
+
 /**
  * Migrates the database behind `driver` and returns its one access point.
  * On failure the connection closes and the file stays as it was.
@@ -9,7 +12,7 @@ export async function openDatabase(driver, {createId, getTime = Date.now}) {
   try {
     await migrateDatabase(driver);
     await driver.execAsync(
-      'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
+      `PRAGMA journal_mode = WAL; PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`,
     );
   } catch (error) {
     await driver.closeAsync();
@@ -34,7 +37,7 @@ function createDatabase(driver, {createId, getTime}) {
     return result;
   }
 
-  async function runTransaction(callback, origin) {
+  async function runTransaction(callback, {origin, isDurable = true}) {
     const transaction = {
       ...reader,
       run: (sql, params = []) => driver.runAsync(sql, params),
@@ -44,7 +47,9 @@ function createDatabase(driver, {createId, getTime}) {
       documentIds: new Set(),
       staleSummaryIds: new Set(),
     };
-    await driver.execAsync('BEGIN IMMEDIATE');
+    await driver.execAsync(
+      `PRAGMA synchronous = ${isDurable ? 'FULL' : 'NORMAL'}; BEGIN IMMEDIATE`,
+    );
     let result;
     try {
       result = await callback(transaction);
@@ -69,9 +74,13 @@ function createDatabase(driver, {createId, getTime}) {
     /** Runs `callback(reader)` between transactions. It must not call read or write. */
     read: callback => enqueueTask(() => callback(reader)),
 
-    /** Runs `callback(transaction)` atomically. It must not call read or write. */
-    write: (callback, {origin} = {}) =>
-      enqueueTask(() => runTransaction(callback, origin)),
+    /**
+     * Runs `callback(transaction)` atomically. It must not call read or write.
+     * With `isDurable: false` the commit skips its fsync, so a power cut may undo
+     * it whole until the next durable commit: only for work that can be redone.
+     */
+    write: (callback, options = {}) =>
+      enqueueTask(() => runTransaction(callback, options)),
 
     /**
      * Calls `listener({topics, documentIds, origin})` after each commit that

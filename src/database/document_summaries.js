@@ -24,7 +24,7 @@ function getLine([type, text]) {
         .trim();
 }
 
-function buildSummary({id, title, leadingBlocks}) {
+function buildSummary({title, leadingBlocks}) {
   const blocks = JSON.parse(leadingBlocks);
   let displayTitle = title.trim();
   let preview = '';
@@ -38,13 +38,33 @@ function buildSummary({id, title, leadingBlocks}) {
       separator = LIST_TYPES.has(block[0]) ? ', ' : ' · ';
     }
   }
-  return [
-    id,
+  return {
     displayTitle,
-    buildTitleSortKey(displayTitle),
-    truncateText(preview, MAX_PREVIEW_LENGTH),
-    blocks.find(([type]) => ILLUSTRATED_TYPES.has(type))?.[0] ?? null,
-  ];
+    preview: truncateText(preview, MAX_PREVIEW_LENGTH),
+    leadingType:
+      blocks.find(([type]) => ILLUSTRATED_TYPES.has(type))?.[0] ?? null,
+  };
+}
+
+function buildUpdates(rows) {
+  const updates = [];
+  for (const row of rows) {
+    const {displayTitle, preview, leadingType} = buildSummary(row);
+    if (
+      displayTitle !== row.displayTitle ||
+      preview !== row.preview ||
+      leadingType !== row.leadingType
+    ) {
+      updates.push([
+        row.id,
+        displayTitle,
+        buildTitleSortKey(displayTitle),
+        preview,
+        leadingType,
+      ]);
+    }
+  }
+  return updates;
 }
 
 /** Recomputes what list rows show for each document in `transaction.staleSummaryIds`. */
@@ -53,7 +73,7 @@ export async function refreshDocumentSummaries(transaction) {
     return;
   }
   const rows = await transaction.getAll(
-    `SELECT id, title, (
+    `SELECT id, title, displayTitle, preview, leadingType, (
        SELECT json_group_array(json_array(type, substr(text, 1, ${LEADING_TEXT_LENGTH})))
        FROM (
          SELECT type, content ->> 'text' AS text FROM blocks
@@ -65,10 +85,14 @@ export async function refreshDocumentSummaries(transaction) {
      FROM documents WHERE id IN ${JSON_LIST}`,
     [JSON.stringify([...transaction.staleSummaryIds])],
   );
+  const updates = buildUpdates(rows);
+  if (updates.length === 0) {
+    return;
+  }
   await transaction.run(
     `UPDATE documents SET displayTitle = value ->> 1, titleSortKey = value ->> 2,
        preview = value ->> 3, leadingType = value ->> 4
      FROM json_each(?) WHERE documents.id = value ->> 0`,
-    [JSON.stringify(rows.map(buildSummary))],
+    [JSON.stringify(updates)],
   );
 }

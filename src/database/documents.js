@@ -1,7 +1,13 @@
 import {generateNKeysBetween} from 'fractional-indexing';
 import {getBlocks} from './blocks';
 import {assertDocumentCapacity} from './document_limit';
-import {deleteRecords, getRecord, getRecords, saveRecords} from './records';
+import {
+  deleteRecords,
+  getRecord,
+  getRecords,
+  saveRecords,
+  touchDocument,
+} from './records';
 import {JSON_LIST} from './sql';
 
 export const getDocument = (reader, id) => getRecord(reader, 'document', id);
@@ -66,7 +72,7 @@ export async function updateDocuments(transaction, ids, changes) {
   return documents;
 }
 
-/** Stores an edit to a document's title or blocks, and stamps `updatedAt`. */
+/** Stores an edit to a document's title or blocks, and stamps `updatedAt`. Omit an unchanged `title`. */
 export async function editDocument(
   transaction,
   documentId,
@@ -79,10 +85,11 @@ export async function editDocument(
     savedBlocks.map(block => ({...block, documentId, updatedAt})),
   );
   await deleteRecords(transaction, 'block', deletedBlockIds);
-  await updateDocuments(transaction, [documentId], document => ({
-    title: title ?? document.title,
-    updatedAt,
-  }));
+  if (title === undefined) {
+    await touchDocument(transaction, documentId);
+  } else {
+    await updateDocuments(transaction, [documentId], {title, updatedAt});
+  }
 }
 
 export async function markDocumentOpened(transaction, id) {

@@ -124,6 +124,16 @@ export async function saveRecords(
   reportChange(transaction, type, records);
 }
 
+/** Stamps an edit to a document's blocks, without rewriting its other fields. */
+export async function touchDocument(transaction, id) {
+  await transaction.run(
+    'UPDATE documents SET updatedAt = ?, version = version + 1 WHERE id = ?',
+    [transaction.now, id],
+  );
+  await markRecordsDirty(transaction, 'document', [{id}]);
+  reportChange(transaction, 'document', [{id}]);
+}
+
 /** Deletes records, without their children, and returns the deleted records. */
 export async function deleteRecords(
   transaction,

@@ -10,10 +10,28 @@ import {getRecords} from './records';
 import {updateSearchIndex} from './search_index';
 import {JSON_LIST, VISIBLE_DOCUMENT} from './sql';
 
-// One row per document that holds the term. Chunk index 0 is the title.
-const TERM_MATCHES = `SELECT rowid / 256 AS documentRowId, min(rowid % 256) = 0 AS isInTitle
-  FROM search WHERE search MATCH ? GROUP BY 1`;
 const GLOB_SEPARATOR = '[^a-z0-9\u0080-\u{10ffff}]';
+
+// Each term matches chunks on its own, because the terms may lie in different
+// chunks of one document. Only the rows of the page are read in full.
+function buildSearchSql(termCount) {
+  const joinTerms = (buildSql, separator) =>
+    Array.from({length: termCount}, (_, index) =>
+      buildSql(`term${index}`),
+    ).join(separator);
+  const selectChunks = term =>
+    `${term} AS MATERIALIZED (SELECT rowid AS chunkId FROM search WHERE search MATCH ?)`;
+  const selectDocuments = term => `SELECT chunkId / 256 FROM ${term}`;
+  const matchTitle = term =>
+    `(rowId IN (${selectDocuments(term)} WHERE chunkId % 256 = 0))`;
+  return `WITH ${joinTerms(selectChunks, ', ')}, page AS (
+      SELECT rowId AS documentRowId, ${joinTerms(matchTitle, ' + ')} AS titleTermCount FROM documents
+      WHERE rowId IN (${joinTerms(selectDocuments, ' INTERSECT ')}) AND ${VISIBLE_DOCUMENT}
+      ORDER BY titleTermCount DESC, updatedAt DESC, rowId LIMIT ? OFFSET ?
+    )
+    SELECT ${DOCUMENT_ROW_COLUMNS} FROM page CROSS JOIN documents ON rowId = documentRowId
+    ORDER BY titleTermCount DESC, updatedAt DESC, rowId`;
+}
 
 /**
  * Returns the document rows that hold every term of `query`: the most terms in
@@ -25,23 +43,13 @@ export async function searchDocuments(database, query, {limit, offset = 0}) {
     return [];
   }
   await updateSearchIndex(database);
-  const matches =
-    terms.length === 1
-      ? TERM_MATCHES
-      : `SELECT documentRowId, sum(isInTitle) AS isInTitle
-         FROM (${terms.map(() => TERM_MATCHES).join(' UNION ALL ')})
-         GROUP BY 1 HAVING count(*) = ${terms.length}`;
+  const phrases = terms.map(tokens => `"${tokens.join(' ')}"*`);
   return database.read(reader =>
-    selectDocumentRows(
-      reader,
-      `SELECT ${DOCUMENT_ROW_COLUMNS} FROM (
-         SELECT documentRowId, isInTitle FROM (${matches})
-         CROSS JOIN documents ON documents.rowId = documentRowId WHERE ${VISIBLE_DOCUMENT}
-         ORDER BY isInTitle DESC, updatedAt DESC, documentRowId DESC LIMIT ? OFFSET ?
-       ) CROSS JOIN documents ON documents.rowId = documentRowId
-       ORDER BY isInTitle DESC, updatedAt DESC, documentRowId DESC`,
-      [...terms.map(tokens => `"${tokens.join(' ')}"*`), limit, offset],
-    ),
+    selectDocumentRows(reader, buildSearchSql(terms.length), [
+      ...phrases,
+      limit,
+      offset,
+    ]),
   );
 }
 

@@ -35,7 +35,8 @@ export async function updateSearchIndex(database) {
   );
   while (
     staleChunk &&
-    (await database.write(indexStaleBatch)) === CHUNKS_PER_BATCH
+    (await database.write(indexStaleBatch, {isDurable: false})) ===
+      CHUNKS_PER_BATCH
   ) {
     await yieldToScreen();
   }

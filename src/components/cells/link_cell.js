@@ -23,6 +23,17 @@ const ICONS_BY_KIND = {
 const getHostName = url =>
   url.match(/^https?:\/\/(?:[^/?#@]*@)?(?:www\.)?([^/?#]*)/)[1];
 
+// The longest label before the top-level domain: "wikipedia" in en.wikipedia.org.
+function getSiteName(hostName) {
+  const [firstLabel, ...otherLabels] = hostName.split('.');
+  return otherLabels
+    .slice(0, -1)
+    .reduce(
+      (longest, label) => (label.length > longest.length ? label : longest),
+      firstLabel,
+    );
+}
+
 /** A link with its status and source. A tap opens it, and a long press shows its menu. */
 export const LinkCell = memo(function LinkCell({link, isSelected = false}) {
   const {t} = useTranslation();
@@ -32,7 +43,7 @@ export const LinkCell = memo(function LinkCell({link, isSelected = false}) {
     useLinkActions(link);
   const hostName = getHostName(link.url);
   const title = link.title || hostName;
-  const [initial] = hostName;
+  const [initial] = getSiteName(hostName);
   const isSeen = link.status === 'seen';
   const sourceColor = link.documentId ? 'accent' : 'textSecondary';
   const sourceLabel = (

@@ -13,6 +13,7 @@ import {useStore} from '../../components/hooks/use_store';
 import {Screen} from '../../components/layout/screen';
 import {ScrollContent} from '../../components/layout/scroll_content';
 import {ThemePicker} from '../../components/profile/theme_picker';
+import {SyncSettingsRow} from '../../components/sync/sync_settings_row';
 import {LANGUAGES} from '../../i18n/languages';
 import {BackupSettingsRow} from '../backup/BackupSettingsRow';
 
@@ -52,6 +53,7 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
         </View>
         <SectionHeader title={t('settings.documents')} />
         <Card>
+          <SyncSettingsRow />
           <CalendarSettingsRow />
           <BackupSettingsRow />
         </Card>
