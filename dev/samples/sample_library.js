@@ -4,10 +4,12 @@ import moment from 'moment';
 import {createDocuments} from '../../src/database/documents';
 import {createFolder} from '../../src/database/folders';
 import {saveRecords} from '../../src/database/records';
+import {createTheme} from '../../src/theme/theme';
 import {writeSampleAttachments} from './sample_attachments';
 import {buildSampleDocuments, SAMPLE_FOLDERS} from './sample_documents';
 
 const HOUR_MS = 60 * 60 * 1000;
+const TINT_INDEXES = [0, 2, 5, 2, 4, 3, 1];
 
 async function createSampleFolders(transaction) {
   const idsByName = new Map();
@@ -21,10 +23,20 @@ async function createSampleFolders(transaction) {
   return idsByName;
 }
 
-function buildDrafts(samples, folderIdsByName, now) {
+// A tint follows from the id, so this keeps screenshots alike from run to run.
+function createTintedId(createId, tintIndex) {
+  const {colors, getTint} = createTheme('light');
+  const id = createId();
+  return getTint(id) === colors.cardTints[tintIndex]
+    ? id
+    : createTintedId(createId, tintIndex);
+}
+
+function buildDrafts(samples, folderIdsByName, {now, createId}) {
   const sortKeys = generateNKeysBetween(null, null, samples.length);
   return samples.map(
     ({folder, ageHours, dayOffset, deletedHoursAgo, ...fields}, index) => ({
+      id: createTintedId(createId, TINT_INDEXES[index % TINT_INDEXES.length]),
       ...fields,
       folderId: folderIdsByName.get(folder),
       favoriteSortKey: fields.isFavorite ? sortKeys[index] : null,
@@ -48,7 +60,7 @@ export async function loadSampleLibrary(store) {
   const ids = {
     imageId: database.createId(),
     fileId: database.createId(),
-    restaurantsId: database.createId(),
+    restaurantsId: createTintedId(database.createId, 1),
   };
   const attachments = await writeSampleAttachments(services.files, ids);
   return database.write(async transaction => {
@@ -56,7 +68,7 @@ export async function loadSampleLibrary(store) {
     const drafts = buildDrafts(
       buildSampleDocuments(ids),
       await createSampleFolders(transaction),
-      now,
+      transaction,
     );
     const documents = await createDocuments(transaction, drafts, {
       isSubscribed: true,

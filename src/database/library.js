@@ -10,8 +10,6 @@ const SORT_COLUMNS = {
   title: 'titleSortKey',
 };
 
-export const SORT_FIELDS = Object.keys(SORT_COLUMNS);
-
 // Every ORDER BY ends with the implicit last column of its index.
 function buildSelection({
   folderId,

@@ -6,7 +6,7 @@ import {
   types,
 } from 'mobx-state-tree';
 import {moveFavorite, toggleFavorite} from '../database/favorites';
-import {SORT_FIELDS} from '../database/library';
+import {isAscendingByDefault, SORT_FIELDS} from '../utils/library_sorting';
 import {duplicateDocument} from './library/duplicate_document';
 import {createFolderActions} from './library/folder_actions';
 import {createLibraryQueries} from './library/library_queries';
@@ -48,8 +48,7 @@ export const LibraryStore = types
         }
       },
 
-      /** A newly chosen field starts with its usual direction: A to Z, or newest first. */
-      setSort(sortField, isAscending = sortField === 'title') {
+      setSort(sortField, isAscending = isAscendingByDefault(sortField)) {
         Object.assign(self, {sortField, isAscending});
         return savePreferences();
       },

@@ -3,13 +3,13 @@ import {listFavoriteDocuments} from '../../src/database/favorites';
 import {
   listDocumentTitles,
   listLibraryDocuments,
-  SORT_FIELDS,
 } from '../../src/database/library';
 import {
   listTrashedDocuments,
   trashDocuments,
   untrashDocuments,
 } from '../../src/database/trash';
+import {SORT_FIELDS} from '../../src/utils/library_sorting';
 import {openTestDatabase, seedDocuments} from '../support/database';
 
 const SCOPES = [{}, {folderId: 'folder'}, {tagKey: 'plan'}];

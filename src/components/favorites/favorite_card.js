@@ -50,13 +50,13 @@ export function FavoriteCard({document, shape, size, ...props}) {
 
 const styles = StyleSheet.create({
   card: {alignItems: 'center', justifyContent: 'center'},
-  labels: {alignItems: 'center', gap: 3},
+  labels: {alignItems: 'center', gap: 2},
   title: {
     maxWidth: '100%',
     marginTop: 2,
     fontFamily: FONTS.serif,
     fontSize: 16,
-    lineHeight: 20,
+    lineHeight: 22,
     textAlign: 'center',
   },
 });

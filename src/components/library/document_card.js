@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {formatRelativeDate} from '../../i18n/formatting';
 import {RADIUS} from '../../theme/tokens';
 import {Icon} from '../controls/icon';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
-import {useTheme} from '../hooks/use_theme';
+import {createStyles, useTheme} from '../hooks/use_theme';
 
 /**
  * A tinted card with a document's title, preview, `dateField` and tags. A
@@ -14,6 +14,7 @@ import {useTheme} from '../hooks/use_theme';
 export function DocumentCard({document, dateField, isSelected, ...props}) {
   const {t} = useTranslation();
   const {getTint} = useTheme();
+  const styles = useStyles();
   const title = document.displayTitle || t('common.untitled');
   const details = [
     formatRelativeDate(document[dateField]),
@@ -37,12 +38,11 @@ export function DocumentCard({document, dateField, isSelected, ...props}) {
       {...props}
       style={[styles.card, {backgroundColor: getTint(document.id)}]}>
       {isSelectable && (
-        <Icon
-          name={isSelected ? 'circle-check' : 'circle'}
-          size={24}
-          color={isSelected ? 'accent' : 'textSecondary'}
-          strokeWidth={isSelected ? 2.4 : 1.5}
-        />
+        <View style={[styles.checkbox, isSelected && styles.checked]}>
+          {isSelected && (
+            <Icon name="check" size={15} color="onAccent" strokeWidth={3} />
+          )}
+        </View>
       )}
       <View style={styles.labels}>
         <View style={styles.titleRow}>
@@ -70,7 +70,7 @@ export function DocumentCard({document, dateField, isSelected, ...props}) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({colors}) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,4 +83,14 @@ const styles = StyleSheet.create({
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
   title: {flex: 1},
   details: {marginTop: 1},
-});
+  checkbox: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: colors.textSecondary,
+  },
+  checked: {borderColor: colors.accent, backgroundColor: colors.accent},
+}));

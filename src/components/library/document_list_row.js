@@ -37,6 +37,14 @@ export const DocumentListRow = memo(function DocumentListRow({
     }
   }
 
+  // A press that ends this row's own swipe is no tap.
+  function openDocument() {
+    if (openRowRef.current?.itemId !== document.id) {
+      openRowRef.current?.close();
+      navigation.navigate('Editor', {documentId: document.id});
+    }
+  }
+
   const menuActions = buildDocumentMenu(
     document,
     {...actions, moveToTrash},
@@ -70,9 +78,7 @@ export const DocumentListRow = memo(function DocumentListRow({
               document={document}
               dateField={dateField}
               {...getLongPressProps(menuActions)}
-              onPress={() =>
-                navigation.navigate('Editor', {documentId: document.id})
-              }
+              onPress={openDocument}
             />
           </Menu>
         ) : (

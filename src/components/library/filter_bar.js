@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SCREEN_PADDING} from '../../theme/tokens';
@@ -12,14 +12,21 @@ const MAX_CHIP_COUNT = 8;
 export function FilterBar({tags = [], tagKey, onChangeTag}) {
   const {t} = useTranslation();
   const scrollRef = useRef(null);
+  // The tag chosen in the sheet comes first, where its chip is in view.
+  const [chosenKey, setChosenKey] = useState(null);
   const shownTags = [
-    ...tags.slice(MAX_CHIP_COUNT).filter(tag => tag.tagKey === tagKey),
-    ...tags.slice(0, MAX_CHIP_COUNT),
+    ...tags.filter(tag => tag.tagKey === chosenKey),
+    ...tags.filter(
+      (tag, index) =>
+        tag.tagKey !== chosenKey &&
+        (index < MAX_CHIP_COUNT || tag.tagKey === tagKey),
+    ),
   ];
 
   async function chooseTag() {
     const choice = await showSheet('tagList');
     if (choice) {
+      setChosenKey(choice.tagKey);
       onChangeTag(choice.tagKey);
       scrollRef.current?.scrollTo({x: 0, animated: false});
     }

@@ -17,6 +17,8 @@ import {SelectionBar} from './selection_bar';
 import {TrashLinkRow} from './trash_link_row';
 import {useDocumentActions} from './use_document_actions';
 
+const TOP_PADDING = 6;
+
 function buildItems({documents, tree, folderId, tagKey, expandedFolderIds}) {
   const expandedIds = new Set(expandedFolderIds);
   const folders = tagKey
@@ -142,10 +144,10 @@ export const LibraryList = observer(function LibraryList({
         ListFooterComponent={documents.length === 0 && emptyState}
         onEndReached={documentsQuery.loadMore}
         onEndReachedThreshold={2}
-        onScrollBeginDrag={() => openRowRef.current?.current?.close()}
+        onScrollBeginDrag={() => openRowRef.current?.close()}
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={{
-          paddingTop: 6,
+          paddingTop: TOP_PADDING,
           paddingBottom: (selection.isActive ? 0 : bottomInset) + 16,
         }}
       />
@@ -158,5 +160,5 @@ export const LibraryList = observer(function LibraryList({
 
 const styles = StyleSheet.create({
   column: CONTENT_COLUMN,
-  firstHeading: {marginTop: -6},
+  firstHeading: {marginTop: -TOP_PADDING},
 });

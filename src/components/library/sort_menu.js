@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {SORT_FIELDS} from '../../database/library';
+import {isAscendingByDefault, SORT_FIELDS} from '../../utils/library_sorting';
 import {Chip} from '../controls/chip';
 import {Menu} from '../controls/menu';
 import {useStore} from '../hooks/use_store';
@@ -27,7 +27,7 @@ export const SortMenu = observer(function SortMenu() {
       onPress: () =>
         field !== sortField && runAction(() => library.setSort(field)),
     })),
-    ...[sortField === 'title', sortField !== 'title'].map(
+    ...[isAscendingByDefault(sortField), !isAscendingByDefault(sortField)].map(
       isOptionAscending => ({
         id: isOptionAscending ? 'ascending' : 'descending',
         title: t(getDirectionKey(sortField, isOptionAscending)),

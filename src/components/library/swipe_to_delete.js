@@ -1,4 +1,4 @@
-import {useLayoutEffect, useRef} from 'react';
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {RADIUS, SCREEN_PADDING} from '../../theme/tokens';
@@ -7,10 +7,13 @@ import {Touchable} from '../controls/touchable';
 import {createStyles} from '../hooks/use_theme';
 
 const BUTTON_SIZE = 52;
+// A closed row leaves rightward drags to the system's back gesture.
+const UNREACHABLE_OFFSET = 10000;
 
 /**
  * Reveals a round delete button behind `children`. `itemId` closes a recycled
- * row. The rows of a list share `openRowRef`, so that only one stays open.
+ * row. The rows of a list share `openRowRef`, so that only one stays open:
+ * it holds the {itemId, close} of the swiped row, else null.
  */
 export function SwipeToDelete({
   itemId,
@@ -22,18 +25,29 @@ export function SwipeToDelete({
 }) {
   const styles = useStyles();
   const rowRef = useRef(null);
+  const [isOpen, setIsOpen] = useState(false);
 
-  useLayoutEffect(() => {
-    if (openRowRef.current === rowRef) {
-      rowRef.current.reset();
+  const releaseRow = useCallback(() => {
+    if (openRowRef.current?.itemId === itemId) {
       openRowRef.current = null;
     }
-  }, [itemId, isEnabled, openRowRef]);
+    setIsOpen(false);
+  }, [itemId, openRowRef]);
 
-  function closeOtherRow() {
-    if (openRowRef.current !== rowRef) {
-      openRowRef.current?.current?.close();
-      openRowRef.current = rowRef;
+  useLayoutEffect(() => {
+    const row = rowRef.current;
+    return () => {
+      if (openRowRef.current?.itemId === itemId) {
+        row.reset();
+        releaseRow();
+      }
+    };
+  }, [itemId, isEnabled, openRowRef, releaseRow]);
+
+  function claimRow() {
+    if (openRowRef.current?.itemId !== itemId) {
+      openRowRef.current?.close();
+      openRowRef.current = {itemId, close: rowRef.current.close};
     }
   }
 
@@ -56,7 +70,10 @@ export function SwipeToDelete({
       enabled={isEnabled}
       overshootFriction={6}
       renderRightActions={renderButton}
-      onSwipeableOpenStartDrag={closeOtherRow}
+      dragOffsetFromLeftEdge={isOpen ? undefined : UNREACHABLE_OFFSET}
+      onSwipeableOpenStartDrag={claimRow}
+      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableClose={releaseRow}
       containerStyle={styles.container}
       childrenContainerStyle={styles.content}>
       {children}

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {formatShortDate} from '../../i18n/formatting';
+import {formatDate} from '../../i18n/formatting';
 import {countDaysUntilPurge} from '../../utils/trash_retention';
 import {Chip} from '../controls/chip';
 import {MenuButton} from '../controls/menu_button';
@@ -18,7 +18,7 @@ export function TrashRow({document, actions}) {
       <Row
         title={title}
         subtitle={t('library.trash.daysLeft', {
-          date: formatShortDate(document.deletedAt),
+          date: formatDate(document.deletedAt, 'monthDay'),
           count: countDaysUntilPurge(document.deletedAt, Date.now()),
         })}
         numberOfLines={2}
