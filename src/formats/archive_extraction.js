@@ -26,11 +26,12 @@ function rethrowAsArchiveError(error) {
 export const isEntryIncluded = (entryPath, includedPaths) =>
   includedPaths?.some(path => `${entryPath}/`.startsWith(`${path}/`)) ?? true;
 
-/** Returns the reason that `entryCount` or `sizeBytes` exceeds a limit, or null. */
-export function getExceededArchiveLimit({entryCount, sizeBytes}) {
-  if (entryCount > MAX_ARCHIVE_ENTRIES) {
+/** Returns the ArchiveError reason for which `entries` exceed a limit, or null. */
+export function getExceededArchiveLimit(entries) {
+  if (entries.length > MAX_ARCHIVE_ENTRIES) {
     return 'tooManyEntries';
   }
+  const sizeBytes = entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
   return sizeBytes > MAX_ARCHIVE_BYTES ? 'tooLarge' : null;
 }
 
@@ -46,11 +47,9 @@ function assertExtractable(entries, includedPaths) {
   if (encryptedEntry) {
     throw new ArchiveError('encrypted', encryptedEntry.path);
   }
-  const entryCount = included.length;
-  const sizeBytes = included.reduce((sum, entry) => sum + entry.sizeBytes, 0);
-  const reason = getExceededArchiveLimit({entryCount, sizeBytes});
+  const reason = getExceededArchiveLimit(included);
   if (reason) {
-    throw new ArchiveError(reason, `${entryCount} entries, ${sizeBytes} bytes`);
+    throw new ArchiveError(reason, `${included.length} entries`);
   }
 }
 

@@ -1,0 +1,3 @@
+export const EXPORT_SHEETS = {
+  export: () => require('./export_sheet').ExportSheet,
+};
