@@ -1,8 +1,6 @@
+import {MAX_COUNTED_CHANGES} from '../utils/sync_transfer';
 import {RECORD_TYPES} from './record_types';
 import {selectSyncRecords} from './sync_records';
-
-/** The count of waiting changes stops above this, so that it costs the same in any library. */
-export const MAX_COUNTED_CHANGES = 99;
 
 // Unedited documents and unfinished imports are held back, with their children.
 const IS_PUSHABLE = `isDirty = 1

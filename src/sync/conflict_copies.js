@@ -17,7 +17,8 @@ const getCopyId = (originalId, {content}) =>
 /**
  * Stores `losingBody` as a conflict copy of the block or title `originalId`:
  * directly below `sortKey`, or as the first block when `sortKey` is null.
- * Returns the copy, or null when the document already has it.
+ * Returns the copy. One that exists is written again, because another device
+ * may be deleting it.
  */
 export async function saveConflictCopy(
   transaction,
@@ -25,17 +26,14 @@ export async function saveConflictCopy(
 ) {
   const id = getCopyId(originalId, losingBody);
   const existingCopy = await getRecord(transaction, 'block', id);
-  if (
-    existingCopy &&
-    hasSameFields(existingCopy.content, losingBody.content, WRITING_KEYS)
-  ) {
-    return null;
-  }
+  const isRepeated =
+    existingCopy !== null &&
+    hasSameFields(existingCopy.content, losingBody.content, WRITING_KEYS);
   const content = {...losingBody.content, conflictOf: originalId};
   // A cleared item is hidden, and a conflict must be visible.
   delete content.cleared;
   const copy = {
-    id: existingCopy ? transaction.createId() : id,
+    id: existingCopy && !isRepeated ? transaction.createId() : id,
     documentId,
     sortKey: generateKeyBetween(
       sortKey,
@@ -43,7 +41,7 @@ export async function saveConflictCopy(
     ),
     type: losingBody.type,
     content,
-    updatedAt: transaction.now,
+    updatedAt: Math.max(transaction.now, (existingCopy?.updatedAt ?? 0) + 1),
   };
   await saveRecords(transaction, 'block', [copy]);
   return copy;

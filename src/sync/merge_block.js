@@ -50,9 +50,16 @@ const getTypeFamily = ({type}) =>
 const hasWriting = ({content}) =>
   Boolean(content.text) || EMBED_KEYS.some(key => content[key]);
 
-/** True when `block` differs from `base` in more than its position. */
+/**
+ * True when `block` differs from `base` in more than its position. For a
+ * conflict copy any write counts, since its text may have lost once more.
+ */
 export const isBlockEdited = (base, block) =>
-  !hasSameFields(base, block, BODY_KEYS);
+  !hasSameFields(
+    base,
+    block,
+    block.content.conflictOf ? [...BODY_KEYS, 'updatedAt'] : BODY_KEYS,
+  );
 
 function mergeBodiesWhole(versions) {
   const {winner, loser} = versions;
@@ -102,15 +109,13 @@ export function mergeBlock({base, winner, loser}) {
   const {body, losingBody} = isMergedByKey
     ? mergeBodiesByKey(versions)
     : mergeBodiesWhole(versions);
-  return {
-    fields: {
-      ...mergeFieldGroups(versions, [
-        ['documentId'],
-        ['sortKey'],
-        ['updatedAt'],
-      ]),
-      ...body,
-    },
-    losingBody,
+  const fields = {
+    ...mergeFieldGroups(versions, [['documentId'], ['sortKey'], ['updatedAt']]),
+    ...body,
   };
+  if (body.content.conflictOf && isConflicting(versions, ['updatedAt'])) {
+    // Differs from both versions, so that a device that deleted either sees an edit.
+    fields.updatedAt = Math.max(winner.updatedAt, loser.updatedAt) + 1;
+  }
+  return {fields, losingBody};
 }

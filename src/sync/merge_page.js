@@ -95,10 +95,11 @@ async function saveLosingBody(transaction, {syncRecord, fields, losingBody}) {
     sortKey: fields.sortKey,
     losingBody,
   });
-  if (copy) {
-    // Another device can make the same copy. This is then their common version.
-    await setInitialBase(transaction, copy.id, getSyncedFields('block', copy));
-  }
+  // Another device can make the same copy, and this is then their common body.
+  await setInitialBase(transaction, copy.id, {
+    ...getSyncedFields('block', copy),
+    updatedAt: null,
+  });
 }
 
 /** Merges one pulled page into the database. Tombstones wait for applyDeletions. */

@@ -52,7 +52,7 @@ async function pullPage(context, accountId) {
         cursor: page.cursor,
       });
     },
-    {origin: 'sync'},
+    {origin: 'sync', isDurable: false},
   );
   await removeUnusedFiles(context, installedFiles);
   if (page.records.some(record => record.assetPath)) {

@@ -20,35 +20,27 @@ export async function getConflictOriginal(reader, {documentId, content}) {
   return block?.documentId === documentId ? {block} : null;
 }
 
-// The original keeps its id whichever text stays, so that two devices that
-// choose differently cannot delete both blocks.
-function getReplacementDrafts(copy, original) {
-  const deletion = {base: copy, draft: null};
-  if (!original.block) {
-    const title = truncateText(
-      getBlockPlainText(copy).replace(/\s+/g, ' '),
-      MAX_TITLE_LENGTH,
-    );
-    return {title: {base: original.title, draft: title}, blocks: [deletion]};
-  }
-  const {type, content} = removeConflictFlag(copy);
-  return {
-    blocks: [
-      {base: original.block, draft: {...original.block, type, content}},
-      deletion,
-    ],
-  };
+function getTitleDraft(copy, {title}) {
+  const text = getBlockPlainText(copy).replace(/\s+/g, ' ');
+  return {base: title, draft: truncateText(text, MAX_TITLE_LENGTH)};
 }
 
+// Removing the flag is an edit, and an edit outlives a concurrent deletion. So
+// two devices that choose differently cannot delete both versions.
 async function getDrafts(reader, copy, choice) {
+  const deletion = {base: copy, draft: null};
+  const promotion = {base: copy, draft: removeConflictFlag(copy)};
   if (choice === 'original') {
-    return {blocks: [{base: copy, draft: null}]};
+    return {blocks: [deletion]};
   }
   const original =
     choice === 'copy' ? await getConflictOriginal(reader, copy) : null;
-  return original
-    ? getReplacementDrafts(copy, original)
-    : {blocks: [{base: copy, draft: removeConflictFlag(copy)}]};
+  if (!original) {
+    return {blocks: [promotion]};
+  }
+  return original.block
+    ? {blocks: [promotion, {base: original.block, draft: null}]}
+    : {title: getTitleDraft(copy, original), blocks: [deletion]};
 }
 
 const invertDraft = ({base, draft}) => ({base: draft, draft: base});

@@ -78,7 +78,7 @@ export async function saveDrafts(
     await restorePurgedDocument(transaction, documentId);
   }
   await editDocument(transaction, documentId, {
-    title,
+    title: title === stored.title ? undefined : title,
     savedBlocks,
     deletedBlockIds: blockResults
       .filter(result => !result.fields)

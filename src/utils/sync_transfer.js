@@ -1,3 +1,6 @@
+/** The count of waiting changes stops above this, so that it costs the same in any library. */
+export const MAX_COUNTED_CHANGES = 99;
+
 /** The directory for assets on their way to or from the server. */
 export const getTransferDirectory = files => `${files.cacheDirectory}/sync`;
 

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {MAX_COUNTED_CHANGES} from '../../database/sync_outbox';
 import {formatNumber, formatRelativeTime} from '../../i18n/formatting';
+import {MAX_COUNTED_CHANGES} from '../../utils/sync_transfer';
 import {Card} from '../controls/card';
 import {Row} from '../controls/row';
 import {useStore} from '../hooks/use_store';

@@ -7,6 +7,7 @@ import {useSafeAction} from '../hooks/use_safe_action';
 import {useServices} from '../hooks/use_services';
 import {useStore} from '../hooks/use_store';
 
+const DEFAULT_ACTIONS = ['sync'];
 const ACTIONS_BY_STATUS = {
   unavailable: ['openSettings', 'backUp'],
   accountSwitched: ['upload', 'decline'],
@@ -58,13 +59,15 @@ export const StatusActions = observer(function StatusActions() {
   };
   return (
     <View style={styles.actions}>
-      {(ACTIONS_BY_STATUS[sync.status] ?? ['sync']).map((name, index) => (
-        <Button
-          key={name}
-          variant={index === 0 ? 'primary' : 'plain'}
-          {...actions[name]}
-        />
-      ))}
+      {(ACTIONS_BY_STATUS[sync.status] ?? DEFAULT_ACTIONS).map(
+        (name, index) => (
+          <Button
+            key={name}
+            variant={index === 0 ? 'primary' : 'plain'}
+            {...actions[name]}
+          />
+        ),
+      )}
     </View>
   );
 });
