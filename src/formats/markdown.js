@@ -1,5 +1,6 @@
 // Markdown in and out. Loading this module loads markdown-it: require it inline.
 import {getPlainText} from '../utils/inline_markdown';
+import {tokenizeInline} from '../utils/inline_tokens';
 import {deduplicateTags} from '../utils/tags';
 import {parseFrontMatter, serializeFrontMatter} from './markdown/front_matter';
 import {parseBlocks} from './markdown/parse_blocks';
@@ -12,22 +13,33 @@ const normalizeSource = text =>
 
 const collapseSpaces = text => text.replace(/\s+/g, ' ').trim();
 
-/** Returns the title, and removes the first block of `blocks` if it repeats it. */
-function takeTitle(blocks, {declaredTitle, defaultTitle}) {
+/** Removes the first line of `blocks` if it only repeats `title`. */
+function removeRepeatedTitle(blocks, title) {
   const {type, content} = blocks[0] ?? {};
-  const isText = type === 'heading' || type === 'paragraph';
-  const firstLine = isText ? collapseSpaces(getPlainText(content.text)) : '';
-  const title =
-    declaredTitle ?? ((content?.level === 1 && firstLine) || defaultTitle);
-  // A title is plain text, so a heading with a labelled link stays for its URL.
-  const isRepeated =
-    firstLine !== '' &&
-    firstLine.normalize('NFC') === collapseSpaces(title).normalize('NFC') &&
-    !/\]\(https?:/i.test(content.text.replaceAll('\\]', ''));
-  if (isRepeated) {
+  if (type !== 'heading' && type !== 'paragraph') {
+    return;
+  }
+  const line =
+    type === 'heading' ? content.text : content.text.split('\n', 1)[0];
+  const plainLine = collapseSpaces(getPlainText(line)).normalize('NFC');
+  // A title is plain text, so a line with a labelled link stays for its URL.
+  if (
+    plainLine === '' ||
+    plainLine !== collapseSpaces(title).normalize('NFC') ||
+    tokenizeInline(line).links.length > 0
+  ) {
+    return;
+  }
+  content.text = content.text.slice(line.length + 1);
+  if (content.text === '') {
     blocks.shift();
   }
-  return title;
+}
+
+function getHeadingTitle([block]) {
+  return block?.content.level === 1
+    ? collapseSpaces(getPlainText(block.content.text))
+    : '';
 }
 
 /**
@@ -44,7 +56,8 @@ export function parseMarkdownDocument(
     normalizeSource(markdown),
   );
   const blocks = parseBlocks(body, {resolveReference});
-  const title = takeTitle(blocks, {declaredTitle: fields.title, defaultTitle});
+  const title = fields.title ?? (getHeadingTitle(blocks) || defaultTitle);
+  removeRepeatedTitle(blocks, title);
   if (unreadText) {
     blocks.push({type: 'code', content: {text: unreadText, language: 'yaml'}});
   }

@@ -84,8 +84,7 @@ export class NoteReferences {
     }
     const targetId = target && this.job.getDocumentId(target.note);
     if (targetId) {
-      const content = isWiki ? {targetId, text: target.note.title} : {targetId};
-      return {type: 'docLink', content};
+      return {type: 'docLink', content: {targetId, text: target.note.title}};
     }
     const name = collection.source.getDisplayName(
       isWiki ? href : decodePath(href),

@@ -58,12 +58,15 @@ async function commitBatch(job, {drafts, attachments}) {
   const {database, files, isSubscribed, signal} = job;
   const folders = job.folders.takeNewFolders();
   const records = attachments.map(({record}) => record);
-  await database.write(transaction =>
-    saveImportBatch(
-      transaction,
-      {folders, drafts, attachments: records},
-      {isSubscribed},
-    ),
+  // The durable commit that publishes the import also syncs these to the disk.
+  await database.write(
+    transaction =>
+      saveImportBatch(
+        transaction,
+        {folders, drafts, attachments: records},
+        {isSubscribed},
+      ),
+    {isDurable: false},
   );
   if (attachments.length > 0) {
     await files.makeDirectory(getAttachmentDirectory(files));

@@ -69,8 +69,11 @@ class InlineConverter {
     const caption = [getPlainText(label), title].filter(Boolean).join(' ');
     const text = caption || defaultText;
     const linkedBlock = {type: block.type, content: {text, ...block.content}};
+    // A document link shows its target's title, so any other label stays as text.
+    const hasOwnLabel = caption !== '' && caption !== linkedBlock.content.text;
     const isBlock =
-      reference.isEmbed || (isOwnLine && this.options.splitsAtLinks);
+      !hasOwnLabel &&
+      (reference.isEmbed || (isOwnLine && this.options.splitsAtLinks));
     if (isBlock && !this.options.isLabel) {
       this.endText();
       this.parts.push(linkedBlock);
