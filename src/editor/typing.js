@@ -18,16 +18,10 @@ import {
 // A longer insertion is a paste or a dictation, and gets its own undo entry.
 const MAX_KEYSTROKE_LENGTH = 12;
 
-/** Counts without encoding, since `text` can be megabytes long. */
-function countUtf8Bytes(text) {
-  let byteCount = text.length;
-  for (let index = 0; index < text.length; index += 1) {
-    const code = text.charCodeAt(index);
-    const isSurrogate = code >= 0xd800 && code <= 0xdfff;
-    byteCount += Number(code >= 0x80) + Number(code >= 0x800 && !isSurrogate);
-  }
-  return byteCount;
-}
+// A UTF-16 unit takes at most 3 bytes, so ordinary input is never encoded.
+const exceedsPasteLimit = text =>
+  text.length * 3 > MAX_TEXT_BYTES &&
+  new TextEncoder().encode(text).length > MAX_TEXT_BYTES;
 
 const typeText = text => state => ({
   ...replaceSelection(state, text),
@@ -79,7 +73,7 @@ function planLine(state, text) {
  * null, and `parseBlocks(text)`; both give [{type, content}].
  */
 export function planTextInput(state, insertedText, clipboard) {
-  if (countUtf8Bytes(insertedText) > MAX_TEXT_BYTES) {
+  if (exceedsPasteLimit(insertedText)) {
     return {commands: [], notice: 'pasteTooLarge'};
   }
   const text = insertedText.replace(/\r\n?/g, '\n');

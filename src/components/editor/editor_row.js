@@ -6,6 +6,7 @@ import {CONTENT_COLUMN} from '../../theme/tokens';
 import {EmbedBlock} from '../blocks/embed_block';
 import {createStyles} from '../hooks/use_theme';
 
+import {ConflictBar} from '../sync/conflict_bar';
 import {describeBlock} from './block_options';
 import {ChecklistFooter} from './checklist_footer';
 import {DragHandle} from './drag_handle';
@@ -62,6 +63,7 @@ export const EditorRow = observer(function EditorRow({
           />
         )}
 
+        {Boolean(block.content.conflictOf) && <ConflictBar block={block} />}
         {summary && <ChecklistFooter summary={summary} actions={actions} />}
       </View>
       {isSelecting && (

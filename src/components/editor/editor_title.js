@@ -6,6 +6,8 @@ import {useTheme} from '../hooks/use_theme';
 import {EditorInput} from './editor_input';
 import {useComputed} from './use_computed';
 
+const PLACEHOLDER_ALPHA = 'B8';
+
 const isTitleFocused = ({view}) => view.focusedId === TITLE_ID;
 
 export const EditorTitle = observer(function EditorTitle({session}) {
@@ -19,7 +21,8 @@ export const EditorTitle = observer(function EditorTitle({session}) {
       isFocused={useComputed(isTitleFocused, session)}
       textStyle={[TYPOGRAPHY.documentTitle, {color: colors.text}]}
       aria-label={t('editor.title')}
-      placeholder={t('editor.title')}>
+      placeholder={t('editor.title')}
+      placeholderTextColor={colors.textSecondary + PLACEHOLDER_ALPHA}>
       {block.content.text}
     </EditorInput>
   );

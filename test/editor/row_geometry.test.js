@@ -1,0 +1,36 @@
+import {RowGeometry} from '../../src/editor/row_geometry';
+
+function createGeometry() {
+  const geometry = new RowGeometry({
+    getKey: id => id,
+    estimateHeight: () => 10,
+  });
+  geometry.setRows([...'abcdefgh']);
+  return geometry;
+}
+
+test('spacers stand for the rows outside the window', () => {
+  const geometry = createGeometry();
+  geometry.setHeight('a', 30);
+  expect(geometry.getItems({top: 40, bottom: 55, pinnedIndexes: []})).toEqual([
+    {spacerHeight: 40},
+    {id: 'c'},
+    {id: 'd'},
+    {spacerHeight: 40},
+  ]);
+});
+
+test('a pinned row is rendered far from the window', () => {
+  expect(
+    createGeometry().getItems({top: 0, bottom: 5, pinnedIndexes: [7, -1]}),
+  ).toEqual([{id: 'a'}, {spacerHeight: 60}, {id: 'h'}]);
+});
+
+test.each([
+  [-50, 0],
+  [14, 1],
+  [16, 2],
+  [500, 8],
+])('the boundary nearest to offset %d is %d', (offset, expected) => {
+  expect(createGeometry().findBoundary(offset)).toBe(expected);
+});

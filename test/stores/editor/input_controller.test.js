@@ -1,0 +1,176 @@
+import fc from 'fast-check';
+import {InputController} from '../../../src/stores/editor/input_controller';
+import {openTestDatabase} from '../../support/database';
+import {
+  getShownLines,
+  openSession,
+  typeKeys,
+} from '../../support/editor_session';
+import {NativeInputModel} from '../../support/native_input_model';
+
+const BACKSPACE = {nativeEvent: {key: 'Backspace'}};
+
+function createController(session, isAndroid = false) {
+  const {blockId} = session.view.selection;
+  const rowKey = session.view.rowKeys.get(blockId);
+  return new InputController({
+    session,
+    rowKey,
+    blockId,
+    isBackspaceAmbiguous: isAndroid,
+  });
+}
+
+async function openInput(lines, {isAndroid} = {}) {
+  const session = await openSession(await openTestDatabase(), lines);
+  return {session, controller: createController(session, isAndroid)};
+}
+
+const reportCaret = (controller, offset) =>
+  controller.handleSelectionChange({
+    nativeEvent: {selection: {start: offset, end: offset}},
+  });
+
+beforeEach(() => jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']}));
+
+test.each([
+  ['iOS', false],
+  ['Android', true],
+])(
+  'on %s, typing gives the same document however far the threads lag',
+  async (name, isAndroid) => {
+    const database = await openTestDatabase();
+    const keysArbitrary = fc.array(
+      fc.constantFrom(
+        'a',
+        'a',
+        'ab',
+        'tea ',
+        '\n',
+        '\n',
+        '\n',
+        '- ',
+        '# ',
+        '[] ',
+      ),
+      {maxLength: 14},
+    );
+    const lagArbitrary = fc.array(
+      fc.array(
+        fc.constantFrom(
+          'deliverEvent',
+          'deliverEvent',
+          'render',
+          'applyUpdate',
+        ),
+        {maxLength: 8},
+      ),
+      {minLength: 1},
+    );
+    const lineArbitrary = fc.constantFrom(
+      '|',
+      'oats|',
+      'oa|ts',
+      '|a',
+      'checklist: a|a',
+    );
+    const property = fc.asyncProperty(
+      lineArbitrary,
+      keysArbitrary,
+      lagArbitrary,
+      async (line, chunks, lags) => {
+        const keys = [...chunks.join('')];
+        const reference = await openSession(database, [line]);
+        const session = await openSession(database, [line]);
+        typeKeys(reference, keys);
+        const input = new NativeInputModel(
+          createController(session, isAndroid),
+          {isAndroid},
+        );
+        keys.forEach((key, index) => {
+          input.typeKey(key);
+          lags[index % lags.length].forEach(step => input[step]());
+        });
+        input.settle();
+        expect(getShownLines(session)).toEqual(getShownLines(reference));
+        expect([input.text, input.caret]).toEqual([
+          input.controller.text,
+          session.view.selection.end,
+        ]);
+      },
+    );
+    await fc.assert(property, {seed: 20270110, numRuns: 500});
+  },
+  60000,
+);
+
+test('keys that reach the title after Enter land in the first block', async () => {
+  const {session, controller} = await openInput(['title: Trip|', '']);
+  ['Trip\n', 'Trip\nd', 'Trip\nda'].forEach(controller.handleChangeText);
+  expect(getShownLines(session)).toEqual(['title: Trip', 'da|']);
+});
+
+test('a syllable composed after Enter, in the text that is about to be replaced, is not doubled', async () => {
+  const {session, controller} = await openInput(['산|']);
+  ['산\n', '산\nㅂ', '산\n바'].forEach(controller.handleChangeText);
+  expect(getShownLines(session)).toEqual(['산', '바|']);
+});
+
+test('a repeated change event does not repeat Enter', async () => {
+  const {session, controller} = await openInput(['oats|']);
+  ['oats\n', 'oats\n'].forEach(controller.handleChangeText);
+  expect(getShownLines(session)).toEqual(['oats', '|']);
+});
+
+test('a key typed before a join is shown lands at the caret', async () => {
+  const {session, controller} = await openInput(['one', '|two']);
+  reportCaret(controller, 0);
+  controller.handleKeyPress(BACKSPACE);
+  controller.handleChangeText('-two');
+  expect(getShownLines(session)).toEqual(['one-|two']);
+});
+
+test('the input keeps its row key through Enter and Backspace', async () => {
+  const {session, controller} = await openInput(['one|two']);
+  const getCaretKey = () => session.view.rowKeys.get(session.view.focusedId);
+  controller.handleChangeText('one\ntwo');
+  expect(getCaretKey()).toBe(controller.rowKey);
+  controller.handleKeyPress(BACKSPACE);
+  expect([getShownLines(session), getCaretKey()]).toEqual([
+    ['one|two'],
+    controller.rowKey,
+  ]);
+});
+
+describe('Backspace on Android', () => {
+  test('joins when no change comes with it', async () => {
+    const {session, controller} = await openInput(['one', '|two'], {
+      isAndroid: true,
+    });
+    controller.handleKeyPress(BACKSPACE);
+    jest.advanceTimersByTime(50);
+    expect(getShownLines(session)).toEqual(['one|two']);
+  });
+
+  test('does not join before an autocorrect', async () => {
+    const {session, controller} = await openInput(['one', '|teh'], {
+      isAndroid: true,
+    });
+    controller.handleKeyPress(BACKSPACE);
+    controller.handleChangeText('the');
+    reportCaret(controller, 0);
+    jest.advanceTimersByTime(50);
+    expect(getShownLines(session)).toEqual(['one', '|the']);
+  });
+
+  test('does not join after a composition shrank to nothing', async () => {
+    const {session, controller} = await openInput(['one', 't|'], {
+      isAndroid: true,
+    });
+    controller.handleChangeText('');
+    reportCaret(controller, 0);
+    controller.handleKeyPress(BACKSPACE);
+    jest.advanceTimersByTime(50);
+    expect(getShownLines(session)).toEqual(['one', '|']);
+  });
+});
