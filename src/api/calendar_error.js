@@ -14,7 +14,10 @@ export class CalendarError extends Error {
   }
 }
 
-/** True when the failed write may still have reached the server. */
+/** True when the failed write may still have reached the source. */
 export function isOutcomeUnknown(error) {
-  return ['network', 'timeout', 'unavailable'].includes(error.code);
+  return (
+    !(error instanceof CalendarError) ||
+    ['network', 'timeout', 'unavailable'].includes(error.code)
+  );
 }

@@ -1,10 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
-import {formatDate} from '../../i18n/formatting';
-import {formatClockLabel} from './event_text';
-import {Chip} from '../controls/chip';
+import {StyleSheet, View} from 'react-native';
 import {Text} from '../controls/text';
-import {showSheet} from '../sheets/show_sheet';
+import {PickerChip} from './picker_chip';
 
 /** The start or end (`name`) of the event form. `onChange` receives the changed form values. */
 export function BoundaryRow({name, values, error, onChange}) {
@@ -12,47 +9,26 @@ export function BoundaryRow({name, values, error, onChange}) {
   const dayField = `${name}Day`;
   const timeField = `${name}Time`;
 
-  function renderChip(field, label, sheetName, valueName) {
-    const title = t(`calendar.form.${field}`);
-    async function chooseValue() {
-      Keyboard.dismiss();
-      const result = await showSheet(sheetName, {
-        title,
-        [valueName]: values[field],
-        isRequired: true,
-      });
-      if (result) {
-        onChange({[field]: result[valueName]});
-      }
-    }
-    return (
-      <Chip
-        label={label}
-        aria-label={`${title}, ${label}`}
-        onPress={chooseValue}
-      />
-    );
-  }
-
   return (
     <View style={styles.container}>
       <View style={styles.row}>
         <Text variant="rowLabel" style={styles.label}>
           {t(`calendar.form.${name}`)}
         </Text>
-        {renderChip(
-          dayField,
-          formatDate(values[dayField], 'date'),
-          'dayPicker',
-          'day',
+        <PickerChip
+          kind="day"
+          title={t(`calendar.form.${dayField}`)}
+          value={values[dayField]}
+          onChange={day => onChange({[dayField]: day})}
+        />
+        {!values.isAllDay && (
+          <PickerChip
+            kind="time"
+            title={t(`calendar.form.${timeField}`)}
+            value={values[timeField]}
+            onChange={time => onChange({[timeField]: time})}
+          />
         )}
-        {!values.isAllDay &&
-          renderChip(
-            timeField,
-            formatClockLabel(values[timeField]),
-            'timePicker',
-            'time',
-          )}
       </View>
       {Boolean(error) && (
         <Text

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatDate} from '../../i18n/formatting';
-import {MIN_TOUCH_TARGET} from '../../theme/tokens';
 import {Touchable} from '../controls/touchable';
 import {DayDots} from './day_dots';
 import {DayNumber} from './day_number';
 import {DayTitles} from './day_titles';
+
+export const DAY_CELL_HEIGHT = 46;
 
 /** `summary` is an element of useDaySummaries, or undefined for an empty day. */
 export function DayCell({
@@ -39,6 +40,6 @@ export function DayCell({
 }
 
 const styles = StyleSheet.create({
-  cell: {flexGrow: 1, minHeight: MIN_TOUCH_TARGET},
+  cell: {flexGrow: 1, minHeight: DAY_CELL_HEIGHT},
   titledCell: {minHeight: 76, paddingVertical: 3},
 });

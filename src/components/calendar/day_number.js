@@ -27,8 +27,8 @@ export function DayNumber({day, isSelected, isToday}) {
 
 const useStyles = createStyles(({colors}) => ({
   circle: {
-    minWidth: 34,
-    minHeight: 34,
+    minWidth: 32,
+    minHeight: 32,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',

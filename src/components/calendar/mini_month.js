@@ -86,15 +86,14 @@ const useStyles = createStyles(({colors, scheme}) => ({
   todayCell: {backgroundColor: colors.accent},
   number: {
     fontFamily: FONTS.medium,
-    fontSize: 10,
-    letterSpacing: -0.3,
+    fontSize: 9,
     color: colors.text,
   },
   markedNumber: {fontFamily: FONTS.bold, color: colors.accent},
   todayNumber: {fontFamily: FONTS.bold, color: colors.onAccent},
   eventDot: {
     position: 'absolute',
-    bottom: -1,
+    bottom: -2,
     width: 3,
     height: 3,
     borderRadius: 2,

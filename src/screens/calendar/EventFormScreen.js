@@ -38,10 +38,9 @@ export const EventFormScreen = observer(function EventFormScreen({
 
   usePreventRemove(form.isDirty && status !== 'saved', async ({data}) => {
     const isConfirmed = await dialogs.confirm({
-      title: t('calendar.form.discardTitle'),
-      message: t('calendar.form.discardMessage'),
-      confirmLabel: t('calendar.form.discard'),
-      cancelLabel: t('calendar.form.keepEditing'),
+      title: t('common.discardTitle'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -71,6 +70,12 @@ export const EventFormScreen = observer(function EventFormScreen({
     onChangeText: text => changeValues({[name]: text}),
   });
 
+  const [titleProps, locationProps, notesProps] = [
+    'title',
+    'location',
+    'notes',
+  ].map(getFieldProps);
+
   return (
     <Screen>
       <ScreenHeader
@@ -98,11 +103,7 @@ export const EventFormScreen = observer(function EventFormScreen({
         {event?.isRecurring && (
           <Banner icon="repeat" title={t('calendar.form.occurrenceOnly')} />
         )}
-        <TextField
-          {...getFieldProps('title')}
-          autoFocus={!event}
-          returnKeyType="done"
-        />
+        <TextField {...titleProps} autoFocus={!event} returnKeyType="done" />
         <Card>
           <ToggleRow
             title={t('calendar.event.allDay')}
@@ -129,12 +130,8 @@ export const EventFormScreen = observer(function EventFormScreen({
             onChange={form.setSelectedCalendar}
           />
         </Card>
-        <TextField {...getFieldProps('location')} returnKeyType="done" />
-        <TextField
-          {...getFieldProps('notes')}
-          multiline
-          inputStyle={styles.notes}
-        />
+        <TextField {...locationProps} returnKeyType="done" />
+        <TextField {...notesProps} multiline inputStyle={styles.notes} />
       </ScrollContent>
     </Screen>
   );

@@ -9,7 +9,7 @@ import {
   listMonthWeeks,
 } from '../../../utils/calendar_periods';
 import {addDays} from '../../../utils/dates';
-import {DayCell} from '../../calendar/day_cell';
+import {DAY_CELL_HEIGHT, DayCell} from '../../calendar/day_cell';
 import {PeriodButtons} from '../../calendar/period_buttons';
 import {PeriodPager} from '../../calendar/period_pager';
 import {useDaySummaries} from '../../calendar/use_day_summaries';
@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
   },
   periodName: {flexShrink: 1},
   // Six weeks and their weekday row, so that paging does not resize the sheet.
-  grid: {minHeight: 6 * MIN_TOUCH_TARGET + 28},
+  grid: {minHeight: 6 * DAY_CELL_HEIGHT + 28},
 });
