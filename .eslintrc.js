@@ -75,6 +75,7 @@ module.exports = {
     '!.*.js',
   ],
   env: {es2022: true},
+  globals: {TextEncoder: 'readonly', TextDecoder: 'readonly'},
   settings: {'import/ignore': ['node_modules']},
   rules: {
     curly: 'error',

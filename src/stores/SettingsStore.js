@@ -42,14 +42,14 @@ export const SettingsStore = types
       system.setColorScheme(self.profile.theme);
     }
 
+    const writeSettings = snapshot =>
+      settingsStorage.setItem(STORAGE_KEY, JSON.stringify(snapshot));
+
     async function saveSettings(changes) {
       const previous = getSnapshot(self);
       applySettings({...previous, ...changes});
       try {
-        await settingsStorage.setItem(
-          STORAGE_KEY,
-          JSON.stringify(getSnapshot(self)),
-        );
+        await writeSettings(getSnapshot(self));
       } catch (error) {
         applySettings(previous);
         throw error;
@@ -80,8 +80,17 @@ export const SettingsStore = types
         saveSettings({profile: {...getSnapshot(self.profile), ...fields}}),
       setCardShape: cardShape => self.updateProfile({cardShape}),
       setLanguage: language => saveSettings({language}),
-      completeOnboarding: name =>
-        self.updateProfile({id: database.createId(), name}),
+
+      /** Stores before it applies, so that a failure leaves the form on screen. */
+      async completeOnboarding(name) {
+        const current = getSnapshot(self);
+        const snapshot = {
+          ...current,
+          profile: {...current.profile, id: database.createId(), name},
+        };
+        await writeSettings(snapshot);
+        applySettings(snapshot);
+      },
 
       /** Moves the image at `sourcePath` into the app's directory as the profile photo. */
       async setPhoto(sourcePath) {
