@@ -1,4 +1,5 @@
 import {getBlockPlainText} from '../utils/block_types';
+import {indexById} from '../utils/collections';
 import {
   buildSnippet,
   buildTermPattern,
@@ -12,45 +13,45 @@ import {JSON_LIST, VISIBLE_DOCUMENT} from './sql';
 
 const GLOB_SEPARATOR = '[^a-z0-9\u0080-\u{10ffff}]';
 
-// Each term matches chunks on its own, because the terms may lie in different
-// chunks of one document. Only the rows of the page are read in full.
-function buildSearchSql(termCount) {
-  const joinTerms = (buildSql, separator) =>
-    Array.from({length: termCount}, (_, index) =>
-      buildSql(`term${index}`),
-    ).join(separator);
-  const selectChunks = term =>
-    `${term} AS MATERIALIZED (SELECT rowid AS chunkId FROM search WHERE search MATCH ?)`;
-  const selectDocuments = term => `SELECT chunkId / 256 FROM ${term}`;
-  const matchTitle = term =>
-    `(rowId IN (${selectDocuments(term)} WHERE chunkId % 256 = 0))`;
-  return `WITH ${joinTerms(selectChunks, ', ')}, page AS (
-      SELECT rowId AS documentRowId, ${joinTerms(matchTitle, ' + ')} AS titleTermCount FROM documents
-      WHERE rowId IN (${joinTerms(selectDocuments, ' INTERSECT ')}) AND ${VISIBLE_DOCUMENT}
-      ORDER BY titleTermCount DESC, updatedAt DESC, rowId LIMIT ? OFFSET ?
-    )
-    SELECT ${DOCUMENT_ROW_COLUMNS} FROM page CROSS JOIN documents ON rowId = documentRowId
-    ORDER BY titleTermCount DESC, updatedAt DESC, rowId`;
-}
+const TITLE_MATCHES = 'SELECT rowid FROM titleSearch WHERE titleSearch MATCH ?';
+const CHUNK_MATCHES = 'SELECT rowid / 256 FROM search WHERE search MATCH ?';
+
+// The inner query sorts row ids, so that only the rows returned are read in full.
+const selectLatestMatches = (reader, matches, params, limit) =>
+  selectDocumentRows(
+    reader,
+    `SELECT ${DOCUMENT_ROW_COLUMNS} FROM documents WHERE rowId IN (
+       SELECT rowId FROM documents WHERE rowId IN (${matches}) AND ${VISIBLE_DOCUMENT}
+       ORDER BY updatedAt DESC, rowId LIMIT ?
+     ) ORDER BY updatedAt DESC, rowId`,
+    [...params, limit],
+  );
 
 /**
- * Returns the document rows that hold every term of `query`: the most terms in
- * the title first, then the most recently updated.
+ * Returns up to `limit` document rows that hold every term of `query`: those
+ * whose title holds them all, then the others, each by latest update.
  */
-export async function searchDocuments(database, query, {limit, offset = 0}) {
-  const terms = parseQuery(query);
-  if (terms.length === 0) {
+export async function searchDocuments(database, query, {limit}) {
+  const phrases = parseQuery(query).map(tokens => `"${tokens.join(' ')}"*`);
+  if (phrases.length === 0) {
     return [];
   }
   await updateSearchIndex(database);
-  const phrases = terms.map(tokens => `"${tokens.join(' ')}"*`);
-  return database.read(reader =>
-    selectDocumentRows(reader, buildSearchSql(terms.length), [
-      ...phrases,
+  return database.read(async reader => {
+    const titleRows = await selectLatestMatches(
+      reader,
+      TITLE_MATCHES,
+      [phrases.join(' ')],
       limit,
-      offset,
-    ]),
-  );
+    );
+    if (titleRows.length === limit) {
+      return titleRows;
+    }
+    // Each term matches on its own, because terms may lie in different chunks.
+    const matches = phrases.map(() => CHUNK_MATCHES).join(' INTERSECT ');
+    const rows = await selectLatestMatches(reader, matches, phrases, limit);
+    return [...indexById([...titleRows, ...rows]).values()].slice(0, limit);
+  });
 }
 
 // Returns, for each document, its first block with the most terms.

@@ -1,43 +1,53 @@
 // Chunk ids and indexes are described in migrations/006_search_index.js.
 import {yieldToScreen} from '../utils/scheduling';
+import {JSON_LIST} from './sql';
 
-const CHUNKS_PER_BATCH = 600;
-const STALE_BATCH = `(SELECT id FROM staleSearchChunks ORDER BY id LIMIT ${CHUNKS_PER_BATCH})`;
+const CHUNKS_PER_BATCH = 400;
 // A token that no query holds: it keeps a phrase from matching across two blocks.
-const BLOCK_SEPARATOR = ' ¶ ';
+const SEPARATOR = "' ¶ '";
 
-async function indexStaleBatch(transaction) {
-  await transaction.run(`DELETE FROM search WHERE rowid IN ${STALE_BATCH}`);
+// A purged document's chunks are replaced by empty text, which matches nothing.
+const INDEX_CHUNKS = `
+  INSERT OR REPLACE INTO search (rowid, text)
+  SELECT value, iif(value % 256 = 0, searchTitle || ${SEPARATOR} || searchTags, (
+    SELECT group_concat(coalesce(searchText, content ->> 'text'), ${SEPARATOR})
+    FROM blocks WHERE documentId = documents.id AND searchChunkIndex = value % 256
+  ))
+  FROM json_each(?) LEFT JOIN documents ON documents.rowId = value / 256`;
+
+const INDEX_TITLES = `
+  INSERT OR REPLACE INTO titleSearch (rowid, text)
+  SELECT value / 256, searchTitle
+  FROM json_each(?) LEFT JOIN documents ON documents.rowId = value / 256`;
+
+async function indexChunks(transaction, chunkIds) {
+  const titleChunkIds = chunkIds.filter(id => id % 256 === 0);
+  await transaction.run(INDEX_CHUNKS, [JSON.stringify(chunkIds)]);
+  if (titleChunkIds.length > 0) {
+    await transaction.run(INDEX_TITLES, [JSON.stringify(titleChunkIds)]);
+  }
   await transaction.run(
-    `WITH chunks AS MATERIALIZED (
-       SELECT stale.id, CASE stale.id % 256
-         WHEN 0 THEN searchTitle
-         WHEN 1 THEN searchTags
-         ELSE (
-           SELECT group_concat(coalesce(searchText, content ->> 'text'), '${BLOCK_SEPARATOR}')
-           FROM blocks WHERE documentId = documents.id AND searchChunkIndex = stale.id % 256
-         )
-       END AS text
-       FROM ${STALE_BATCH} AS stale CROSS JOIN documents ON documents.rowId = stale.id / 256
-     )
-     INSERT INTO search (rowid, text) SELECT id, text FROM chunks WHERE text <> ''`,
+    `DELETE FROM staleSearchChunks WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify(chunkIds)],
   );
-  const {changes} = await transaction.run(
-    `DELETE FROM staleSearchChunks WHERE id IN ${STALE_BATCH}`,
+}
+
+async function indexStaleBatch(database) {
+  const rows = await database.read(reader =>
+    reader.getAll(`SELECT id FROM staleSearchChunks LIMIT ${CHUNKS_PER_BATCH}`),
   );
-  return changes;
+  if (rows.length > 0) {
+    const chunkIds = rows.map(row => row.id);
+    await database.write(transaction => indexChunks(transaction, chunkIds), {
+      isDurable: false,
+    });
+  }
+  return rows.length;
 }
 
 /** Reindexes every stale chunk, in batches between which edits can commit. */
 export async function updateSearchIndex(database) {
-  const staleChunk = await database.read(reader =>
-    reader.getFirst('SELECT 1 FROM staleSearchChunks LIMIT 1'),
-  );
-  while (
-    staleChunk &&
-    (await database.write(indexStaleBatch, {isDurable: false})) ===
-      CHUNKS_PER_BATCH
-  ) {
+  while ((await indexStaleBatch(database)) === CHUNKS_PER_BATCH) {
     await yieldToScreen();
   }
 }

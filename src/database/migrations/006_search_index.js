@@ -1,7 +1,10 @@
 // A document is indexed as up to 256 chunks, so that an edit to a long document
 // reindexes one chunk. A chunk's id is documents.rowId * 256 + chunkIndex.
-// Index 0 holds the title, 1 the tags, and 2 to 255 runs of 128 blocks.
+// Index 0 holds the title and the tags, and 1 to 255 hold runs of 128 blocks.
+// titleSearch repeats each title under documents.rowId, to rank its matches first.
 // The triggers only mark chunks stale; search_index.js reindexes them.
+const FTS_OPTIONS = `content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2'`;
+
 const createBlockTrigger = (name, event, row) => `
   CREATE TRIGGER ${name} AFTER ${event} ON blocks BEGIN
     INSERT INTO staleSearchChunks
@@ -11,7 +14,7 @@ const createBlockTrigger = (name, event, row) => `
 
 const createDocumentTrigger = (name, event, row) => `
   CREATE TRIGGER ${name} AFTER ${event} ON documents BEGIN
-    INSERT INTO staleSearchChunks VALUES (${row}.rowId * 256), (${row}.rowId * 256 + 1)
+    INSERT INTO staleSearchChunks VALUES (${row}.rowId * 256)
     ON CONFLICT DO NOTHING;
     INSERT INTO staleSearchChunks
     SELECT ${row}.rowId * 256 + searchChunkIndex FROM blocks WHERE documentId = ${row}.id
@@ -19,11 +22,10 @@ const createDocumentTrigger = (name, event, row) => `
   END;`;
 
 export default `
-  CREATE VIRTUAL TABLE search USING fts5(
-    text, content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2'
-  );
+  CREATE VIRTUAL TABLE search USING fts5(text, ${FTS_OPTIONS});
+  CREATE VIRTUAL TABLE titleSearch USING fts5(text, ${FTS_OPTIONS});
   CREATE TABLE staleSearchChunks (id INTEGER PRIMARY KEY);
-  ALTER TABLE blocks ADD COLUMN searchChunkIndex INTEGER AS (2 + rowId / 128 % 254);
+  ALTER TABLE blocks ADD COLUMN searchChunkIndex INTEGER AS (1 + rowId / 128 % 255);
 
   ${createBlockTrigger('blockInserted', 'INSERT', 'new')}
   ${createBlockTrigger('blockUpdated', 'UPDATE', 'new')}
@@ -32,7 +34,7 @@ export default `
   ${createDocumentTrigger('documentDeleted', 'DELETE', 'old')}
   CREATE TRIGGER documentUpdated AFTER UPDATE OF title, tags ON documents
   WHEN new.title <> old.title OR new.tags <> old.tags BEGIN
-    INSERT INTO staleSearchChunks VALUES (new.rowId * 256), (new.rowId * 256 + 1)
+    INSERT INTO staleSearchChunks VALUES (new.rowId * 256)
     ON CONFLICT DO NOTHING;
   END;
 `;
