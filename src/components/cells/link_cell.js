@@ -64,7 +64,11 @@ export const LinkCell = memo(function LinkCell({link, isSelected = false}) {
           : t('links.addedByHand')}
       </Text>
       {link.dayDate && (
-        <Text variant="caption" color="textSecondary">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.day}>
           {`· ${formatShortDate(link.dayDate)}`}
         </Text>
       )}
@@ -165,5 +169,6 @@ const useStyles = createStyles(({colors}) => ({
     paddingBottom: 4,
   },
   sourceText: {flexShrink: 1},
+  day: {flexShrink: 0},
   status: {maxWidth: '40%'},
 }));
