@@ -5,6 +5,7 @@ import sync from './migrations/004_sync';
 import linkIndex from './migrations/005_link_index';
 import searchIndex from './migrations/006_search_index';
 import attachmentOrphans from './migrations/007_attachment_orphans';
+import purgedTitles from './migrations/008_purged_titles';
 
 const MIGRATIONS = [
   records,
@@ -14,6 +15,7 @@ const MIGRATIONS = [
   linkIndex,
   searchIndex,
   attachmentOrphans,
+  purgedTitles,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
