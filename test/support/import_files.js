@@ -1,9 +1,10 @@
 import {strToU8, zipSync} from 'fflate';
 import {getBlocks} from '../../src/database/blocks';
 import {loadFolderTree} from '../../src/database/folders';
-import {selectRecords} from '../../src/database/records';
+import {getRecord, selectRecords} from '../../src/database/records';
 import {planImport} from '../../src/formats/import/plan_import';
 import {runImport} from '../../src/formats/import/run_import';
+import {getAttachmentPath} from '../../src/utils/attachment_paths';
 import {getFolderPath} from '../../src/utils/folder_tree';
 import {createHeadlessServices} from '../fakes/headless_services';
 import {createTemporaryDirectory} from './cleanup';
@@ -79,3 +80,14 @@ export async function importFiles(...pickedFiles) {
 
 export const importZip = contents =>
   importFiles(createZipFile('export.zip', contents));
+
+async function readAttachment({database, files}, {attachmentId}) {
+  const attachment = await database.read(reader =>
+    getRecord(reader, 'attachment', attachmentId),
+  );
+  return files.readText(getAttachmentPath(files, attachment));
+}
+
+/** Returns the file contents behind `blocks`. `outcome` is a result of importFiles. */
+export const readAttachments = (outcome, blocks) =>
+  Promise.all(blocks.map(block => readAttachment(outcome, block)));

@@ -94,7 +94,7 @@ describe('extractLinks', () => {
       fc.string({unit: 'binary', maxLength: 3}),
       fc.constantFrom(
         'https://',
-        'javascript:',
+        'file://',
         'www.',
         '.org',
         '.中国',

@@ -1,11 +1,17 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from '../controls/text';
 import {PagesIllustration} from '../illustrations/pages_illustration';
 
+// On a shorter window, the illustration would push the step's content out of view.
+const MIN_ILLUSTRATED_HEIGHT = 640;
+
 export function StepHeading({icon, title, message}) {
+  const {height, fontScale} = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <PagesIllustration icon={icon} />
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
+        <PagesIllustration icon={icon} />
+      )}
       <Text
         variant="heading1"
         role="heading"

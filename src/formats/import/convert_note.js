@@ -9,7 +9,11 @@ import {NoteReferences} from './note_references';
 
 /** Returns the title to store, and moves its excess into a first block. */
 function shortenTitle(title, blocks) {
-  const line = title.replace(/\s*\n\s*/g, ' ').trim();
+  const line = title
+    .split('\n')
+    .map(part => part.trim())
+    .join(' ')
+    .trim();
   const head = truncateText(line, MAX_TITLE_LENGTH);
   if (head === line) {
     return line;
@@ -34,8 +38,13 @@ function normalizeTags(names) {
 /** Returns the text of `entry`, or null when it is not UTF-8 text. */
 async function readNote(entry) {
   const markdown = await entry.readText().catch(() => null);
-  // Binary and UTF-16 files hold NUL characters when they are read as UTF-8.
-  return markdown === null || markdown.includes('\0') ? null : markdown;
+  const text = markdown?.replaceAll('\0', '');
+  // Read as UTF-8, a binary or UTF-16 file starts with invalid bytes or is full of NULs.
+  const isText =
+    markdown !== null &&
+    !text.startsWith('\ufffd\ufffd') &&
+    text.length >= markdown.length * 0.75;
+  return isText ? text : null;
 }
 
 /**

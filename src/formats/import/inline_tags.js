@@ -1,6 +1,8 @@
 import {INLINE_TEXT_TYPES} from '../../utils/block_types';
 import {parseInline} from '../../utils/inline_markdown';
 
+// Further tags stay in the text only.
+const MAX_INLINE_TAG_COUNT = 500;
 // Anything but whitespace and punctuation, except for "_", "-" and "/".
 const TAG_NAME =
   '[^\\s!-,.:-@[-^`{-~\\u2010-\\u2027\\u3001-\\u3003\\u3008-\\u3011\\uff01-\\uff0f\\uff1a-\\uff20]+';
@@ -32,7 +34,7 @@ export function findInlineTags(blocks, markdown, pattern) {
   const escapedNames = new Set(
     markdown.match(new RegExp(`\\\\#${TAG_NAME}`, 'g')),
   );
-  return [...names].filter(
-    name => !/^\d+$/.test(name) && !escapedNames.has(`\\#${name}`),
-  );
+  return [...names]
+    .filter(name => !/^\d+$/.test(name) && !escapedNames.has(`\\#${name}`))
+    .slice(0, MAX_INLINE_TAG_COUNT);
 }

@@ -64,7 +64,9 @@ export class NoteReferences {
       return null;
     }
     const base64 = href.slice(match[0].length);
-    const sizeBytes = Math.floor((base64.replace(/==?$/, '').length * 3) / 4);
+    const sizeBytes = Math.floor(
+      (base64.replace(/[=]{1,2}$/, '').length * 3) / 4,
+    );
     return this.attachEntry(
       {path: `image.${match[1]}`, sizeBytes, base64},
       true,

@@ -46,30 +46,29 @@ const FIELD_READERS = new Map([
   ['updated_at', ['updatedAt', parseNotesnookTime]],
 ]);
 
-// Every scalar stays a string, so that `title: 007` and `tags: [no]` survive.
 function loadValue(entry) {
+  const rawValue = entry.replace(KEY_PATTERN, '').trim();
+  const isOneLine = !entry.trimEnd().includes('\n');
+  // Exporters leave "#" unquoted, where YAML would drop the rest as a comment.
+  if (isOneLine && /^(?!["'[])[^#]*#/.test(rawValue)) {
+    return rawValue;
+  }
   try {
-    return Object.values(load(entry, {schema: FAILSAFE_SCHEMA}))[0];
+    // Every scalar stays a string, so that `title: 007` and `tags: [no]` survive.
+    const yaml = entry.replace(/^( *- )#/gm, '$1');
+    return Object.values(load(yaml, {schema: FAILSAFE_SCHEMA}))[0];
   } catch {
-    // Exporters write `title: Plan: week 1` and `tags: #a #b` without quotes.
-    const value = entry.replace(KEY_PATTERN, '').trim();
-    return value.includes('\n') ? {} : value;
+    // They also leave `title: Plan: week 1` unquoted.
+    return isOneLine ? rawValue : {};
   }
 }
 
+/** Stores the value of `entry` in `fields`, or returns false. */
 function readEntry(entry, fields) {
-  const [field, parseValue] =
-    FIELD_READERS.get(KEY_PATTERN.exec(entry)?.[1].toLowerCase()) ?? [];
-  // An unquoted "#" starts a YAML comment, which would drop the rest of the value.
-  const isUnquoted = /^[^:]*:[ \t]+(?!["'[|>\s])[^\n]*#[^\n]*\s*$/.test(entry);
-  if (!field || field in fields) {
-    return false;
-  }
-  const value = parseValue(
-    isUnquoted
-      ? entry.replace(KEY_PATTERN, '').trim()
-      : loadValue(entry.replace(/^(\s*- )#/gm, '$1')),
-  );
+  const key = KEY_PATTERN.exec(entry)?.[1].toLowerCase();
+  const [field, parseValue] = FIELD_READERS.get(key) ?? [];
+  const value =
+    field && !(field in fields) ? parseValue(loadValue(entry)) : null;
   if (value !== null) {
     fields[field] = value;
   }

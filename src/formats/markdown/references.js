@@ -28,7 +28,7 @@ export function decodePath(href) {
 /** Percent-encodes the characters that end or alter a link destination. */
 export function encodeDestination(
   destination,
-  pattern = /[\s\0-\x1f"#%&():<>?[\\\]`]/g,
+  pattern = /[\s"#%&():<>?[\\\]`]/g,
 ) {
   return destination.replace(pattern, character =>
     /[()]/.test(character)

@@ -43,9 +43,7 @@ function serializeCode({text, language = ''}) {
 
 function serializeFormula({text}) {
   const fitsDelimiters =
-    text !== '' &&
-    text === text.trim() &&
-    !/\$\$|\n\s*\n|\|[^\n]*\n[-:| ]+$/m.test(text);
+    text !== '' && text === text.trim() && !/\$\$|^[-:|\t ]*$/m.test(text);
   return fitsDelimiters
     ? `$$\n${text}\n$$`
     : serializeFence(text, FORMULA_LANGUAGE, '`');
