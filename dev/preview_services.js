@@ -22,10 +22,12 @@ import {Formula} from './stand_ins/formula';
 import {createKeyCommands} from './stand_ins/key_commands';
 import {Menu} from './stand_ins/menu';
 import {createPickers} from './stand_ins/pickers';
+import {createSyncStore} from './stand_ins/sync_store';
 
 export async function createPreviewServices() {
   const fileSystem = await openFileSystem();
   const files = createFiles(fileSystem);
+  const connectivity = createConnectivity();
   return {
     openDatabase,
     settingsStorage,
@@ -41,12 +43,13 @@ export async function createPreviewServices() {
     dialogs,
     clipboard,
     haptics,
-    connectivity: createConnectivity(),
+    connectivity,
     locale,
     system,
     billing: await createPersistentBilling(settingsStorage),
     keyCommands: createKeyCommands(),
     calendarSources: createCalendarSources(),
+    syncStore: createSyncStore({files, connectivity}),
     components: {
       BlockInput,
       Formula,

@@ -37,10 +37,7 @@ textarea:focus {
 .notice {
   color: var(--text);
   font:
-    16px/1.3 -apple-system,
-    Inter,
-    Roboto,
-    'Noto Sans',
+    16px/1.3 Inter_400Regular,
     system-ui,
     sans-serif;
 }
@@ -123,7 +120,7 @@ textarea:focus {
 .confirmation h2 {
   margin: 20px 16px 6px;
   font-size: 17px;
-  font-weight: 600;
+  font-family: Inter_600SemiBold, system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
 .confirmation p {
@@ -141,7 +138,7 @@ textarea:focus {
 }
 .confirmation button + button {
   border-left: 1px solid var(--separator);
-  font-weight: 600;
+  font-family: Inter_600SemiBold, system-ui, sans-serif;
 }
 
 .panel-handle {
@@ -170,6 +167,9 @@ textarea:focus {
   margin-right: 16px;
   padding: 0 16px 16px;
   font-size: 13px;
+}
+.overlay h2 {
+  font-weight: normal;
 }
 .panel h2 {
   margin: 16px 0 6px;

@@ -1,4 +1,4 @@
-import {unzipSync, zipSync} from 'fflate';
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {isEntryIncluded} from '../../src/formats/archive_extraction';
 import {throwIfAborted} from '../../src/utils/cancellation';
 
@@ -12,6 +12,14 @@ function inflateArchive(bytes, options) {
   } catch (error) {
     throw createZipError('ERR_CORRUPT_ARCHIVE', error.message);
   }
+}
+
+// macOS writes UTF-8 names without the flag for it, and fflate then reads them as Latin-1.
+function decodeEntryName(name) {
+  const bytes = strToU8(name, true);
+  const decodedName = strFromU8(bytes);
+  const isLatin1 = strFromU8(bytes, true) === name;
+  return isLatin1 && !decodedName.includes('\ufffd') ? decodedName : name;
 }
 
 function isUnsafePath(entryPath) {
@@ -48,7 +56,7 @@ export function createArchive(files, {readBytes, writeBytes}) {
         if (isUnsafePath(entryPath)) {
           throw createZipError('ERR_UNSAFE_PATH', `Unsafe path ${entryPath}`);
         }
-        const path = `${directory}/${entryPath}`;
+        const path = `${directory}/${decodeEntryName(entryPath)}`;
         await files.makeDirectory(path.slice(0, path.lastIndexOf('/')));
         if (!path.endsWith('/')) {
           await writeBytes(path, bytes);
@@ -60,7 +68,7 @@ export function createArchive(files, {readBytes, writeBytes}) {
       const entries = [];
       inflateArchive(await readBytes(source), {
         filter({name, originalSize}) {
-          entries.push({path: name, sizeBytes: originalSize});
+          entries.push({path: decodeEntryName(name), sizeBytes: originalSize});
           return false;
         },
       });

@@ -5,7 +5,7 @@ import {BlockInput} from './block_input';
 import {browser} from './browser';
 import {createCalendarSources} from './calendar_sources';
 import {clipboard} from './clipboard';
-import {connectivity} from './connectivity';
+import {createConnectivity} from './connectivity';
 import {crypto} from './crypto';
 import {openDatabase} from './database';
 import {dialogs} from './dialogs';
@@ -21,6 +21,7 @@ import {NativeTabs} from './native_tabs';
 import {createPdfPrinter} from './pdf';
 import {pickers} from './pickers';
 import {share} from './share';
+import {createSyncStore} from './sync_store';
 import {holdLaunchScreen, system} from './system';
 
 // At import, because the launch screen otherwise hides on the first, empty render.
@@ -42,12 +43,13 @@ export function createNativeServices() {
     dialogs,
     clipboard,
     haptics,
-    connectivity,
+    connectivity: createConnectivity(),
     locale,
     system,
     billing: createBilling(),
     keyCommands: createKeyCommands(),
     calendarSources: createCalendarSources({browser, crypto}),
+    syncStore: createSyncStore(files),
     components: {BlockInput, Formula, Menu, NativeTabs},
   };
 }

@@ -20,6 +20,7 @@ import {createFakePickers} from './pickers';
 import {createFakeSettingsStorage} from './settings_storage';
 import {createFakeShare} from './share';
 import {openSqliteDriver} from './sqlite_driver';
+import {createFakeSyncStore} from './sync_store';
 
 /**
  * Every fake that loads without React Native. All state lives under `directory`,
@@ -48,6 +49,7 @@ export function createHeadlessServices({directory, ...overrides}) {
     billing: createFakeBilling(),
     keyCommands: createFakeKeyCommands(),
     calendarSources: createFakeCalendarSources(),
+    syncStore: createFakeSyncStore({files}),
     ...overrides,
   };
 }

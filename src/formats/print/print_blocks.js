@@ -48,7 +48,7 @@ function renderWebCard({content: {url, kind, text}}, {t}) {
     ? `${escapeHtml(text)}<br>${renderNote(url)}`
     : escapeHtml(url);
   return renderCard(
-    t(`exporter.print.webCard.${kind}`),
+    t(`blocks.webCard.kinds.${kind}`),
     href ? renderLink(href, html) : html,
   );
 }
@@ -98,7 +98,7 @@ const RENDERERS = {
 /** `context` is {imageUris, t, formatDay}; `imageUris` maps an attachment id to a data URI. */
 export function renderBlocks(blocks, context) {
   const fullContext = {...context, ordinals: getListOrdinals(blocks)};
-  const conflictLabel = `<p class="label">${escapeHtml(context.t('exporter.print.conflictCopy'))}</p>`;
+  const conflictLabel = `<p class="label">${escapeHtml(context.t('sync.conflict.label'))}</p>`;
   return blocks
     .map(
       block =>

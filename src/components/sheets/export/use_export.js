@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatFileSize} from '../../../i18n/formatting';
+import {throwIfAborted} from '../../../utils/cancellation';
 import {isStorageFullError} from '../../../utils/errors';
 import {useServices} from '../../hooks/use_services';
 import {useStore} from '../../hooks/use_store';
@@ -55,7 +56,8 @@ export function useExport(documentId) {
         signal,
         onProgress,
       });
-      updateState({format, file});
+      throwIfAborted(signal);
+      setState({format, file});
       await shareFile(file);
     } catch (error) {
       updateState({

@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/controls/banner';
+import {Button} from '../../components/controls/button';
+import {useStore} from '../../components/hooks/use_store';
+import {showTab} from '../../components/layout/navigation_ref';
+import {BackupHeading} from './BackupHeading';
+import {CountRows} from './CountRows';
+
+const ICONS = {
+  addedCount: 'file-plus',
+  updatedCount: 'refresh-cw',
+  keptCount: 'check',
+};
+
+export function RestoreResult() {
+  const {t} = useTranslation();
+  const {backup} = useStore();
+  const {outcome} = backup;
+  const {invalidCount, missingAttachmentCount} = outcome;
+  return (
+    <>
+      <BackupHeading icon="circle-check" title={t('backup.restored.title')} />
+      <CountRows counts={outcome} icons={ICONS} keyPrefix="backup.restored" />
+      {invalidCount > 0 && (
+        <Banner title={t('backup.invalidItems', {count: invalidCount})} />
+      )}
+      {missingAttachmentCount > 0 && (
+        <Banner
+          title={t('backup.missingInBackup', {count: missingAttachmentCount})}
+        />
+      )}
+      <Button
+        label={t('backup.restored.openLibrary')}
+        onPress={() => showTab('Library')}
+      />
+      <Button
+        variant="plain"
+        label={t('common.done')}
+        onPress={() => backup.dismissResult()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/controls/banner';
+import {Button} from '../../components/controls/button';
+import {Card} from '../../components/controls/card';
+import {ToggleRow} from '../../components/controls/toggle_row';
+import {useStore} from '../../components/hooks/use_store';
+import {formatDate} from '../../i18n/formatting';
+import {BackupHeading} from './BackupHeading';
+import {CountRows} from './CountRows';
+
+const ICONS = {
+  documentCount: 'file-text',
+  trashedCount: 'trash-2',
+  folderCount: 'folder',
+  attachmentCount: 'paperclip',
+  linkCount: 'link',
+};
+
+export function RestoreReview() {
+  const {t} = useTranslation();
+  const {backup} = useStore();
+  const {manifest, contents, isLibraryEmpty} = backup.openedBackup;
+  const [includesProfile, setIncludesProfile] = useState(isLibraryEmpty);
+  return (
+    <>
+      <BackupHeading
+        icon="archive-restore"
+        title={t('backup.review.title', {
+          date: formatDate(manifest.createdAt, 'date'),
+        })}
+        message={t('backup.review.message')}
+      />
+      {contents.invalidCount > 0 && (
+        <Banner
+          title={t('backup.invalidItems', {count: contents.invalidCount})}
+        />
+      )}
+      <CountRows counts={contents} icons={ICONS} keyPrefix="backup.review" />
+      <Card>
+        <ToggleRow
+          title={t('backup.review.profile')}
+          subtitle={t('backup.review.profileDetail', {
+            name: manifest.profile.name,
+          })}
+          isOn={includesProfile}
+          onChange={setIncludesProfile}
+        />
+      </Card>
+      <Button
+        label={t('backup.review.confirm')}
+        onPress={() => backup.restoreBackup({includesProfile})}
+      />
+      <Button
+        variant="plainMuted"
+        label={t('common.cancel')}
+        onPress={() => backup.dismissResult()}
+      />
+    </>
+  );
+}

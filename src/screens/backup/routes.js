@@ -1,0 +1,3 @@
+export const BACKUP_ROUTES = [
+  {name: 'Backup', getComponent: () => require('./BackupScreen').BackupScreen},
+];
