@@ -1,6 +1,6 @@
 /** SQLite in a worker, stored in the browser's origin private file system. */
 export async function openDatabase() {
-  const worker = new Worker('/sqlite_worker.mjs', {type: 'module'});
+  const worker = new Worker('/sqlite_worker.js', {type: 'module'});
   const pendingRequests = new Map();
   let nextRequestId = 0;
 
@@ -15,7 +15,7 @@ export async function openDatabase() {
   };
   worker.onerror = () =>
     pendingRequests.forEach(({reject}) =>
-      reject(new Error('sqlite_worker.mjs failed to load')),
+      reject(new Error('sqlite_worker.js failed to load')),
     );
 
   function sendRequest(operation, sql, params) {
