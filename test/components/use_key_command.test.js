@@ -1,7 +1,8 @@
 import {render} from '@testing-library/react-native';
+import {types} from 'mobx-state-tree';
 import {memo} from 'react';
 import {useKeyCommand} from '../../src/components/hooks/use_key_command';
-import {ServicesContext} from '../../src/components/hooks/use_services';
+import {StoreContext} from '../../src/components/hooks/use_store';
 import {createFakeKeyCommands} from '../fakes/key_commands';
 
 const Binding = memo(function Binding({handler, isEnabled}) {
@@ -11,8 +12,9 @@ const Binding = memo(function Binding({handler, isEnabled}) {
 
 function renderBinding(props) {
   const services = {keyCommands: createFakeKeyCommands()};
+  const store = types.model({}).create({}, {services});
   const wrapper = ({children}) => (
-    <ServicesContext value={services}>{children}</ServicesContext>
+    <StoreContext value={store}>{children}</StoreContext>
   );
   return {...render(<Binding {...props} />, {wrapper}), ...services};
 }

@@ -16,7 +16,16 @@ async function loadStore({entitlementState, cachedText} = {}) {
   return {store, billing, settingsStorage};
 }
 
-beforeEach(() => jest.useFakeTimers({now: 1800000000000}));
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: 1800000000000,
+    doNotFake: ['nextTick', 'queueMicrotask'],
+  });
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 test('a check caches the entitlement with checkedAt', async () => {
   const {store, settingsStorage} = await loadStore({

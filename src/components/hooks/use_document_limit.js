@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {DocumentLimitError} from '../../database/document_limit';
 import {useStore} from './use_store';
 
 /**
@@ -17,7 +16,7 @@ export function useDocumentLimit() {
       try {
         return await action();
       } catch (error) {
-        if (!(error instanceof DocumentLimitError)) {
+        if (error.name !== 'DocumentLimitError') {
           throw error;
         }
         const unlockResult = billing.requestUnlock(error.addedCount);
