@@ -1,6 +1,8 @@
 import {useReducer} from 'react';
 import {useServices} from '../../src/components/hooks/use_services';
 import {useStore} from '../../src/components/hooks/use_store';
+import {getPeriodRange} from '../../src/utils/calendar_periods';
+import {getToday} from '../../src/utils/dates';
 import {PanelButton} from './panel_button';
 import {PanelSection} from './panel_section';
 
@@ -31,7 +33,7 @@ const FAILURES = [
   },
 ];
 
-/** Each button toggles a failure. The device's Holidays calendar is read-only. */
+/** Each button connects its account and toggles a failure. The device's Holidays calendar is read-only. */
 export function CalendarSection() {
   const {calendarSources} = useServices();
   const {calendar} = useStore();
@@ -39,7 +41,12 @@ export function CalendarSection() {
   const isActive = ({provider, field, code}) =>
     calendarSources[provider][field] === code;
 
-  function toggleFailure(failure) {
+  async function toggleFailure(failure) {
+    if (!isActive(failure) && !calendar.getAccount(failure.provider)) {
+      calendarSources[failure.provider].failureCode = null;
+      await calendar.connectAccount(failure.provider);
+      await calendar.refreshRange(getPeriodRange(getToday(), 'month'));
+    }
     calendarSources[failure.provider][failure.field] = isActive(failure)
       ? null
       : failure.code;

@@ -87,7 +87,9 @@ export function createDeviceCalendarSource() {
       if (latestEvent.isRecurring) {
         throw new CalendarError('forbidden', `Event ${id} is a series`);
       }
-      await saveEvent({id}, {...latestEvent, ...changes});
+      // The library requires the title, and resets the time zone without the schedule.
+      const {title, schedule} = latestEvent;
+      await saveEvent({id}, {title, schedule, ...changes});
       return findEvent(id);
     },
 

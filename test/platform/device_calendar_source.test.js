@@ -143,6 +143,18 @@ test('a repeated request updates the created event', async () => {
   ).toEqual([undefined, '41']);
 });
 
+test('a title edit keeps the dates and leaves the location alone', async () => {
+  const [event] = await listEvents({});
+  await source.updateEvent(event, {title: 'Checkup'});
+  const {id, allDay, startDate, endDate} = NATIVE_EVENT;
+  expect(RNCalendarEvents.saveEvent).toHaveBeenCalledWith('Checkup', {
+    id,
+    allDay,
+    startDate,
+    endDate,
+  });
+});
+
 test('does not create an event in a missing calendar', async () => {
   await expect(
     source.createEvent('9', FIELDS, 'request1'),

@@ -84,7 +84,7 @@ test('cached events survive a relaunch in airplane mode', async () => {
 describe('Settings', () => {
   async function openCalendarSettings() {
     await navigateTo('Settings');
-    await pressButton(/^Calendars.*1 connected/);
+    await pressButton('1 connected');
   }
 
   test('switching a calendar off hides its events', async () => {

@@ -9,6 +9,7 @@ import {createFakeLocale} from '../fakes/device';
 import {createTodayEvent, renderCalendar, TODAY} from '../support/calendar_app';
 import {
   advanceTime,
+  navigateTo,
   openTab,
   pressButton,
   pressControl,
@@ -109,6 +110,15 @@ describe('documents', () => {
     await pressControl('radio', 'September');
     await pressButton('Friday, September 3, 2027');
     expect(await getStoredDay(app)).toBe('2027-09-03');
+  });
+
+  test('the editor places its document on a day', async () => {
+    const app = await renderCalendar({documents: [{title: 'Lisbon'}]});
+    await navigateTo('Editor', {documentId: app.documents[0].id});
+    await pressButton('More');
+    await pressControl('menuitem', 'Place on day');
+    await pressButton('Tomorrow');
+    expect(await getStoredDay(app)).toBe('2027-05-11');
   });
 
   test('Undo returns a removed document to its day', async () => {

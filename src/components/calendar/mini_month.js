@@ -13,7 +13,7 @@ import {createStyles} from '../hooks/use_theme';
 import {getEventColor} from './event_colors';
 
 /** One month of the year view. It is a single button, since its days are too small to tap. */
-export function MiniMonth({month, today, summaries, onPress, style}) {
+export function MiniMonth({month, today, summaries, fontSize, onPress, style}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const weeks = listMonthWeeks(month);
@@ -39,6 +39,7 @@ export function MiniMonth({month, today, summaries, onPress, style}) {
             allowFontScaling={false}
             style={[
               styles.number,
+              {fontSize},
               hasEntries && styles.markedNumber,
               isToday && styles.todayNumber,
             ]}>
@@ -86,7 +87,7 @@ const useStyles = createStyles(({colors, scheme}) => ({
   todayCell: {backgroundColor: colors.accent},
   number: {
     fontFamily: FONTS.medium,
-    fontSize: 9,
+
     color: colors.text,
   },
   markedNumber: {fontFamily: FONTS.bold, color: colors.accent},

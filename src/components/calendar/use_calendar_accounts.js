@@ -18,8 +18,7 @@ export function useCalendarAccounts() {
     }
     setIsBusy(true);
     const message = await getMessage().catch(error =>
-      // The banner reports a denial.
-      error.code === 'accessDenied' ? null : describeCalendarError(error, t),
+      describeCalendarError(error, t),
     );
     setIsBusy(false);
     if (message) {

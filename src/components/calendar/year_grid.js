@@ -3,16 +3,18 @@ import {listMonths} from '../../utils/calendar_periods';
 import {MiniMonth} from './mini_month';
 import {useDaySummaries} from './use_day_summaries';
 
-function getMonthWidth(windowWidth) {
+function getMonthLayout(windowWidth) {
   if (windowWidth < 360) {
-    return '46%';
+    return {width: '46%', fontSize: 11};
   }
-  return windowWidth < 960 ? '30.5%' : '22.5%';
+  return windowWidth < 960
+    ? {width: '30.5%', fontSize: windowWidth < 600 ? 9 : 11}
+    : {width: '22.5%', fontSize: 11};
 }
 
 export function YearGrid({range, today, onSelectMonth}) {
   const summaries = useDaySummaries(range, today);
-  const width = getMonthWidth(useWindowDimensions().width);
+  const {width, fontSize} = getMonthLayout(useWindowDimensions().width);
   return (
     <View style={styles.grid}>
       {listMonths(range).map(month => (
@@ -22,6 +24,7 @@ export function YearGrid({range, today, onSelectMonth}) {
           today={today}
           summaries={summaries}
           onPress={onSelectMonth}
+          fontSize={fontSize}
           style={{width}}
         />
       ))}

@@ -112,6 +112,7 @@ export const CalendarScreen = observer(function CalendarScreen({
           </ScrollContent>
         ) : (
           <AgendaList
+            key={unit}
             day={day}
             today={today}
             isCompact={unit === 'month'}

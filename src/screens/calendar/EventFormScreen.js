@@ -65,6 +65,7 @@ export const EventFormScreen = observer(function EventFormScreen({
   const getFieldProps = name => ({
     label: t(`calendar.form.${name}`),
     showsLabel: true,
+    readOnly: status === 'saving',
     value: values[name],
     error: describeError(name),
     onChangeText: text => changeValues({[name]: text}),

@@ -21,7 +21,7 @@ export function TimePickerSheet({title, time: initialTime}) {
   const {fontScale, width} = useWindowDimensions();
   const [time, setTime] = useState(initialTime);
   const [hour, minute] = time.split(':');
-  const columnCount = width / fontScale < 280 ? 4 : 6;
+  const columnCount = width / fontScale < 360 ? 4 : 6;
   const minutes = new Set([
     ...listPaddedNumbers(60 / MINUTE_STEP, MINUTE_STEP),
     initialTime.slice(3),
