@@ -3,7 +3,10 @@ import {useLayoutEffect, useRef} from 'react';
 /** Typesets `latex` in the page, with the style sheet that the phone's WebView uses. */
 export function Formula({latex, color, fontSize}) {
   const styleSheet = require('react-native-katex/build/katex-style').default;
-  const {renderFormula} = require('../../src/formats/formula');
+  const {
+    INTRINSIC_WIDTH_CSS,
+    renderFormula,
+  } = require('../../src/formats/formula');
   const contentRef = useRef(null);
 
   useLayoutEffect(() => {
@@ -18,7 +21,7 @@ export function Formula({latex, color, fontSize}) {
   return (
     <div style={containerStyle}>
       <style href="katex" precedence="default">
-        {`${styleSheet} .katex-display { margin: 0; padding: 4px 0; }`}
+        {styleSheet + INTRINSIC_WIDTH_CSS}
       </style>
       <div
         ref={contentRef}

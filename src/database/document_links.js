@@ -2,11 +2,13 @@ import {foldText} from '../utils/search_text';
 import {DOCUMENT_ROW_COLUMNS, selectDocumentRows} from './document_rows';
 import {VISIBLE_DOCUMENT} from './sql';
 
-/** Returns {displayTitle, deletedAt} of a link's target, or null when it was purged. */
+/** Returns {displayTitle, deletedAt, isPurged} of a link's target, or null when this device never had it. */
 export const getLinkTarget = (reader, targetId) =>
   reader.getFirst(
-    'SELECT displayTitle, deletedAt FROM documents WHERE id = ?',
-    [targetId],
+    `SELECT displayTitle, deletedAt, 0 AS isPurged FROM documents WHERE id = ?
+     UNION ALL SELECT displayTitle, NULL, 1 FROM purgedTitles WHERE id = ?
+     ORDER BY isPurged LIMIT 1`,
+    [targetId, targetId],
   );
 
 /** Lists the other visible documents that link to `documentId`, by title. */

@@ -12,6 +12,12 @@ export const KATEX_OPTIONS = {
   maxExpand: 1000,
 };
 
+/** Follows katex.css where a formula sits in a box of its own width. */
+export const INTRINSIC_WIDTH_CSS = `
+  .katex-display { margin: 0; padding: 4px 0; }
+  .katex-display > .katex > .katex-html > .tag { position: static; margin-left: 1.5em; }
+`;
+
 /**
  * Typesets `latex`. Returns `{html}`, in which all input is escaped, or
  * `{error}` with KaTeX's description of the fault. `output` is KaTeX's option:

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useReducer, useState} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 
 const BLANK_PAGE_URL = 'about:blank';
@@ -28,7 +28,6 @@ function createStyleSheet(color, fontSize) {
       width: max-content; margin: 0 auto; transform-origin: top left;
       color: ${color}; font-size: ${fontSize}px;
     }
-    .katex-display { margin: 0; padding: 4px 0; }
   `;
 }
 
@@ -48,9 +47,11 @@ function isBlankPageRequest(request) {
 export function Formula({latex, color, fontSize}) {
   // Both modules are several hundred kilobytes, so they load with the first formula.
   const Katex = require('react-native-katex').default;
-  const {KATEX_OPTIONS} = require('../formats/formula');
+  const {INTRINSIC_WIDTH_CSS, KATEX_OPTIONS} = require('../formats/formula');
   const scaledFontSize = fontSize * useWindowDimensions().fontScale;
   const [height, setHeight] = useState(scaledFontSize * INITIAL_HEIGHT_EM);
+  // The system ends a WebView's process under memory pressure, which leaves it blank.
+  const [mountCount, remountWebView] = useReducer(count => count + 1, 0);
 
   function handleMessage(event) {
     const contentHeight = Number(event.nativeEvent.data);
@@ -62,15 +63,20 @@ export function Formula({latex, color, fontSize}) {
   return (
     <View style={[styles.container, {height}]}>
       <Katex
+        key={mountCount}
         {...KATEX_OPTIONS}
         expression={escapeScriptText(latex)}
         throwOnError={false}
-        inlineStyle={createStyleSheet(color, scaledFontSize)}
+        inlineStyle={
+          INTRINSIC_WIDTH_CSS + createStyleSheet(color, scaledFontSize)
+        }
         injectedJavaScript={MEASUREMENT_SCRIPT}
         onMessage={handleMessage}
         // A URL outside the whitelist would go to Linking instead of the handler.
         originWhitelist={['*']}
         onShouldStartLoadWithRequest={isBlankPageRequest}
+        onContentProcessDidTerminate={remountWebView}
+        onRenderProcessGone={remountWebView}
         scrollEnabled={false}
         textZoom={100}
         style={styles.webView}

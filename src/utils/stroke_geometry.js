@@ -3,6 +3,7 @@
 const CROP_PADDING = 20;
 const MIN_CROP_HEIGHT = 120;
 const MIN_CROP_WIDTH = 240;
+const VIEWPORT_MARGIN = 12;
 
 const boundsCache = new WeakMap();
 const pathCache = new WeakMap();
@@ -104,7 +105,11 @@ export function getViewport(size, strokes) {
     return {x: 0, y: 0, width: size.width, height: size.height, scale: 1};
   }
   const box = measureStrokes(strokes);
-  const scale = Math.min(1, size.width / box.width, size.height / box.height);
+  const scale = Math.min(
+    1,
+    size.width / (box.width + VIEWPORT_MARGIN),
+    size.height / (box.height + VIEWPORT_MARGIN),
+  );
   const width = size.width / scale;
   const height = size.height / scale;
   return {

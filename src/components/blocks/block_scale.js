@@ -4,3 +4,8 @@ import {createContext, useContext} from 'react';
 export const BlockScaleContext = createContext(1);
 
 export const useBlockScale = () => useContext(BlockScaleContext);
+
+export const scaleTypography = ({fontSize, lineHeight}, scale) => ({
+  fontSize: fontSize * scale,
+  lineHeight: lineHeight * scale,
+});

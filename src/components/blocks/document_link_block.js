@@ -19,7 +19,7 @@ export function DocumentLinkBlock({block, onLongPress}) {
   const title =
     (target ? target.displayTitle : lastTitle) || t('common.untitled');
 
-  if (target === null) {
+  if (target === null || target?.isPurged) {
     return (
       <DocumentLinkRow
         isMuted

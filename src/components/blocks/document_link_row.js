@@ -3,13 +3,12 @@ import {FONTS, MIN_TOUCH_TARGET, TYPOGRAPHY} from '../../theme/tokens';
 import {Icon} from '../controls/icon';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
-import {useBlockScale} from './block_scale';
+import {scaleTypography, useBlockScale} from './block_scale';
 
 /** An icon and a title that lead to a document. `isMuted` replaces the accent color. */
 export function DocumentLinkRow({icon, title, isMuted = false, ...props}) {
   const scale = useBlockScale();
   const color = isMuted ? 'textSecondary' : 'accent';
-  const {fontSize, lineHeight} = TYPOGRAPHY.body;
   return (
     <Touchable role="link" {...props} style={[styles.row, {gap: 12 * scale}]}>
       <Icon name={icon} size={22 * scale} color={color} />
@@ -18,7 +17,7 @@ export function DocumentLinkRow({icon, title, isMuted = false, ...props}) {
         style={[
           styles.title,
           !isMuted && styles.emphasizedTitle,
-          {fontSize: fontSize * scale, lineHeight: lineHeight * scale},
+          scaleTypography(TYPOGRAPHY.body, scale),
         ]}>
         {title}
       </Text>

@@ -2,10 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
-import {MIN_TOUCH_TARGET, RADIUS} from '../../theme/tokens';
+import {MIN_TOUCH_TARGET, RADIUS, TYPOGRAPHY} from '../../theme/tokens';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
 import {createStyles} from '../hooks/use_theme';
+import {scaleTypography, useBlockScale} from './block_scale';
 import {MissingAttachment} from './missing_attachment';
 import {useAttachment} from './use_attachment';
 import {useImageSize} from './use_image_size';
@@ -17,6 +18,7 @@ export function ImageBlock({block, onLongPress}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const scale = useBlockScale();
   const maxHeight = useMaxPictureHeight();
   const {attachmentId, text: caption} = block.content;
   const {attachment, isMissing} = useAttachment(attachmentId);
@@ -30,6 +32,7 @@ export function ImageBlock({block, onLongPress}) {
       <MissingAttachment
         icon="image-off"
         title={label}
+        reason={isMissing ? 'missing' : 'unreadable'}
         onLongPress={onLongPress}
       />
     );
@@ -69,7 +72,10 @@ export function ImageBlock({block, onLongPress}) {
           variant="secondary"
           color="textSecondary"
           aria-hidden
-          style={styles.caption}>
+          style={[
+            styles.caption,
+            scaleTypography(TYPOGRAPHY.secondary, scale),
+          ]}>
           {caption}
         </Text>
       )}

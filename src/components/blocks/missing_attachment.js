@@ -2,17 +2,22 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from '../hooks/use_store';
 import {EmbedCard} from './embed_card';
 
-/** Stands in for an image or file that is not on this device. A press explains why. */
-export function MissingAttachment({icon, title, onLongPress}) {
+/** Stands in for an image or file. `reason` is 'missing' or 'unreadable'; a press explains it. */
+export function MissingAttachment({
+  icon,
+  title,
+  reason = 'missing',
+  onLongPress,
+}) {
   const {t} = useTranslation();
   const {toast} = useStore();
   return (
     <EmbedCard
       icon={icon}
       title={title}
-      subtitle={t('blocks.attachment.missing')}
+      subtitle={t(`blocks.attachment.${reason}`)}
       onPress={() =>
-        toast.show({message: t('blocks.attachment.missingDetail')})
+        toast.show({message: t(`blocks.attachment.${reason}Detail`)})
       }
       onLongPress={onLongPress}
     />

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {FONTS, TYPOGRAPHY} from '../../theme/tokens';
 import {useTheme} from '../hooks/use_theme';
-import {useBlockScale} from './block_scale';
+import {scaleTypography, useBlockScale} from './block_scale';
 
 const CODE_TYPOGRAPHY = {
   fontFamily: FONTS.monospace,
@@ -26,8 +26,7 @@ export function useBlockTextStyle(block) {
   return useMemo(
     () => ({
       fontFamily: typography.fontFamily,
-      fontSize: typography.fontSize * scale,
-      lineHeight: typography.lineHeight * scale,
+      ...scaleTypography(typography, scale),
       color: isMuted ? colors.textSecondary : colors.text,
       textDecorationLine: isChecked ? 'line-through' : 'none',
     }),

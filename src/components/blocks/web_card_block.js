@@ -25,7 +25,6 @@ export function WebCardBlock({block, onLongPress}) {
       role="link"
       title={label || kindName}
       subtitle={label ? details : url.replace(/^https?:\/\/(www\.)?/, '')}
-      numberOfLines={label ? 2 : 1}
       trailingIcon="arrow-up-right"
       onPress={() => openUrl(url)}
       onLongPress={onLongPress}

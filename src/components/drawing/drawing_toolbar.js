@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {RADIUS} from '../../theme/tokens';
+import {View, useWindowDimensions} from 'react-native';
+import {MIN_TOUCH_TARGET, RADIUS} from '../../theme/tokens';
 import {IconButton} from '../controls/icon_button';
 import {createStyles} from '../hooks/use_theme';
 import {ColorSwatch} from './color_swatch';
@@ -10,6 +10,8 @@ const TOOLS = [
   {name: 'pen', icon: 'pen-line'},
   {name: 'eraser', icon: 'eraser'},
 ];
+// Eight targets and the border.
+const SINGLE_ROW_WIDTH = 8 * MIN_TOUCH_TARGET + 2;
 
 /** `onUndo` and `onRedo` are null when there is no step to apply. The groups wrap on a narrow screen. */
 export function DrawingToolbar({
@@ -22,8 +24,9 @@ export function DrawingToolbar({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const minWidth = Math.min(SINGLE_ROW_WIDTH, useWindowDimensions().width - 4);
   return (
-    <View role="toolbar" style={styles.bar}>
+    <View role="toolbar" style={[styles.bar, {minWidth}]}>
       <View role="radiogroup" style={styles.group}>
         {TOOLS.map(({name, icon}) => (
           <IconButton
@@ -76,7 +79,6 @@ const useStyles = createStyles(({colors}) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-around',
     paddingVertical: 4,
-    paddingHorizontal: 2,
     borderRadius: 27,
     borderWidth: 1,
     borderColor: colors.border,

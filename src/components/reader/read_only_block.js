@@ -9,6 +9,7 @@ import {Text} from '../controls/text';
 import {useOpenUrl} from '../hooks/use_open_url';
 import {useSafeAction} from '../hooks/use_safe_action';
 import {useStore} from '../hooks/use_store';
+import {ConflictBar} from '../sync/conflict_bar';
 
 /** A block of Reader or Presenter. Its checkbox toggles unless `isLocked`. */
 export const ReadOnlyBlock = memo(function ReadOnlyBlock({
@@ -16,12 +17,14 @@ export const ReadOnlyBlock = memo(function ReadOnlyBlock({
   ordinal,
   nearbyBlockIds,
   isLocked,
+  resolvesConflicts,
 }) {
   const {t} = useTranslation();
   const {blocks} = useStore();
   const runAction = useSafeAction();
   const openUrl = useOpenUrl();
   const textStyle = useBlockTextStyle(block);
+  const {conflictOf} = block.content;
   const toggleChecked = () => runAction(() => blocks.toggleChecked(block.id));
   return (
     <>
@@ -40,9 +43,10 @@ export const ReadOnlyBlock = memo(function ReadOnlyBlock({
       ) : (
         <EmbedBlock block={block} nearbyBlockIds={nearbyBlockIds} />
       )}
-      {Boolean(block.content.conflictOf) && (
+      {conflictOf && resolvesConflicts && <ConflictBar block={block} />}
+      {conflictOf && !resolvesConflicts && (
         <Text variant="caption" color="textSecondary">
-          {t('blocks.conflictCopy')}
+          {t('sync.conflict.label')}
         </Text>
       )}
     </>

@@ -15,6 +15,7 @@ const getBlockType = block => block.type;
 export function ReadOnlyBlockList({
   blocks,
   isLocked,
+  resolvesConflicts = false,
   header,
   footer,
   columnStyle,
@@ -32,6 +33,7 @@ export function ReadOnlyBlockList({
         ordinal={ordinals.get(item.id)}
         nearbyBlockIds={nearbyBlockIds}
         isLocked={isLocked}
+        resolvesConflicts={resolvesConflicts}
       />
     </View>
   );

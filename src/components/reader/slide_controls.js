@@ -42,7 +42,11 @@ export function SlideControls({title, index, count, onShowSlide, style}) {
           onPress={() => onShowSlide(index + 1)}
         />
       </View>
-      <ProgressBar fraction={(index + 1) / count} label={positionLabel} />
+      <ProgressBar
+        fraction={(index + 1) / count}
+        label={positionLabel}
+        style={styles.progress}
+      />
     </View>
   );
 }
@@ -50,5 +54,6 @@ export function SlideControls({title, index, count, onShowSlide, style}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', marginRight: -14},
   title: {flex: 1},
+  progress: {height: 2, overflow: 'hidden'},
   position: {fontVariant: ['tabular-nums']},
 });

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -21,8 +22,9 @@ export function ImageViewerScreen({navigation, route}) {
   const [isUnreadable, setIsUnreadable] = useState(false);
   const [isZoomed, setIsZoomed] = useState(false);
   const isShown = Boolean(attachment) && !isUnreadable;
+  const reason = isMissing ? 'missing' : 'unreadable';
   const closeViewer = () => navigation.goBack();
-  useKeyCommand('escape', closeViewer);
+  useKeyCommand('escape', closeViewer, useIsFocused());
 
   return (
     <DarkScreen onAccessibilityEscape={closeViewer}>
@@ -40,8 +42,8 @@ export function ImageViewerScreen({navigation, route}) {
       {(isMissing || isUnreadable) && (
         <EmptyState
           icon="image-off"
-          title={t('blocks.attachment.missing')}
-          message={t('blocks.attachment.missingDetail')}
+          title={t(`blocks.attachment.${reason}`)}
+          message={t(`blocks.attachment.${reason}Detail`)}
         />
       )}
       <View

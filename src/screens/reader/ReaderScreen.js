@@ -96,6 +96,7 @@ export function ReaderScreen({navigation, route}) {
           testID="reader-blocks"
           blocks={hasContent ? document.blocks : NO_BLOCKS}
           isLocked={!isEditable}
+          resolvesConflicts={isEditable}
           header={<ReaderHeading document={document} />}
           footer={
             <>
