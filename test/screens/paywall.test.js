@@ -164,8 +164,7 @@ test('removing the unedited examples keeps an edited one and continues the actio
   const app = await openPaywall({
     documents: [...createDrafts(2), ...createDrafts(2, EXAMPLE), editedExample],
   });
-  expectText('Moves 2 unedited examples to Trash');
-  await pressButton(/Remove example documents/);
+  await pressButton('Remove example documents');
   await advanceTime();
   expect(navigationRef.getCurrentRoute().name).toBe('Editor');
   expect(await countDocuments(app)).toBe(4);
@@ -175,7 +174,7 @@ test('stays open when removing the examples frees too little', async () => {
   const app = await openPaywall({
     documents: [...createDrafts(5), ...createDrafts(3, EXAMPLE)],
   });
-  await pressButton(/Remove example documents/);
+  await pressButton('Remove example documents');
   expect(queryPaywall()).toBeOnTheScreen();
   expect(screen.queryByText('Remove example documents')).toBeNull();
   expect(await countDocuments(app)).toBe(5);

@@ -5,7 +5,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {PaywallIntro} from '../../components/billing/paywall_intro';
 import {PaywallNotice} from '../../components/billing/paywall_notice';
 import {PlanList} from '../../components/billing/plan_list';
-import {RemoveExamplesRow} from '../../components/billing/remove_examples_row';
+import {RemoveExamplesButton} from '../../components/billing/remove_examples_button';
 import {RenewalTerms} from '../../components/billing/renewal_terms';
 import {useDocumentUsage} from '../../components/billing/use_document_usage';
 import {usePaywallExit} from '../../components/billing/use_paywall_exit';
@@ -55,9 +55,6 @@ export const PaywallScreen = observer(function PaywallScreen({navigation}) {
           currentId={currentId}
           onSelect={setChosenId}
         />
-        {!isSubscribed && usage?.exampleCount > 0 && (
-          <RemoveExamplesRow exampleCount={usage.exampleCount} />
-        )}
         <View style={styles.spacer} />
         {notice && <PaywallNotice notice={notice} />}
         <View>
@@ -86,6 +83,7 @@ export const PaywallScreen = observer(function PaywallScreen({navigation}) {
             isDisabled={activeOperation === 'purchase'}
             onPress={restore}
           />
+          {!isSubscribed && usage?.exampleCount > 0 && <RemoveExamplesButton />}
           <RenewalTerms />
         </View>
       </ScrollContent>

@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {Card} from '../controls/card';
-import {Row} from '../controls/row';
+import {Button} from '../controls/button';
 import {useSafeAction} from '../hooks/use_safe_action';
 import {useStore} from '../hooks/use_store';
 
-export function RemoveExamplesRow({exampleCount}) {
+export function RemoveExamplesButton() {
   const {t} = useTranslation();
   const {billing, toast} = useStore();
   const runAction = useSafeAction();
@@ -15,13 +14,10 @@ export function RemoveExamplesRow({exampleCount}) {
   }
 
   return (
-    <Card>
-      <Row
-        icon="trash-2"
-        title={t('billing.removeExamples')}
-        subtitle={t('billing.removeExamplesDetail', {count: exampleCount})}
-        onPress={() => runAction(removeExamples)}
-      />
-    </Card>
+    <Button
+      variant="plain"
+      label={t('billing.removeExamples')}
+      onPress={() => runAction(removeExamples)}
+    />
   );
 }
