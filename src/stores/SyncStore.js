@@ -2,6 +2,7 @@ import {getEnv, getRoot, types} from 'mobx-state-tree';
 import {RECORD_TYPES} from '../database/record_types';
 import {countWaitingChanges} from '../database/sync_outbox';
 import {getSyncState, resetSyncState} from '../database/sync_state';
+import {TITLE_ID} from '../editor/block_sequence';
 import {BLOCKING_CODES, createSyncScheduler} from '../sync/sync_scheduler';
 import {isStorageFullError} from '../utils/errors';
 import {SyncError} from '../utils/sync_error';
@@ -23,6 +24,12 @@ function getErrorCode(error) {
   }
   return isStorageFullError(error) ? 'storageFull' : 'failed';
 }
+
+// The id of a title is that of its document.
+const listFocusedIds = editor =>
+  [...editor.sessions].map(({view, documentId}) =>
+    view?.focusedId === TITLE_ID ? documentId : view?.focusedId,
+  );
 
 export const SyncStore = types
   .model('SyncStore', {
@@ -87,6 +94,7 @@ export const SyncStore = types
         .then(self.setFields, () => {});
 
     async function runCycle() {
+      const {editor} = getRoot(self);
       const outcome = {error: null, isPullCompleted: false};
       self.setFields({isSyncing: true});
       try {
@@ -94,7 +102,8 @@ export const SyncStore = types
           database,
           files,
           syncStore,
-          flushDrafts: getRoot(self).editor.flushDrafts,
+          flushDrafts: editor.flushDrafts,
+          getFocusedIds: () => listFocusedIds(editor),
           onPagePulled: () => self.setFields({errorCode: null}),
           onPullCompleted: () =>
             Object.assign(outcome, {isPullCompleted: true}),
@@ -149,6 +158,7 @@ export const SyncStore = types
             syncStore.subscribe(restartSync),
             connectivity.subscribe(isOnline => isOnline && restartSync()),
           ];
+          refreshProgress();
         }
         syncNow();
       },

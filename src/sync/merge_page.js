@@ -30,7 +30,7 @@ function getLocalFields(type, id, fields, stored) {
 }
 
 // Returns the new `syncRecord`, the `record` to store if it changes, and the `losingBody`.
-function mergeRemoteRecord(remote, stored, previous = {}) {
+function mergeRemoteRecord(remote, {stored, previous = {}, isFocused}) {
   const {id, type, serverTag, writeIds} = remote;
   const isLanded = isPendingLanded(previous, remote);
   const base = isLanded
@@ -69,6 +69,7 @@ function mergeRemoteRecord(remote, stored, previous = {}) {
     base,
     local,
     remote: remoteFields,
+    isLocalPreferred: isFocused,
   });
   return {
     syncRecord: {
@@ -102,8 +103,11 @@ async function saveLosingBody(transaction, {syncRecord, fields, losingBody}) {
   });
 }
 
-/** Merges one pulled page into the database. Tombstones wait for applyDeletions. */
-export async function mergePage(transaction, remoteRecords) {
+/**
+ * Merges one pulled page into the database. Tombstones wait for applyDeletions.
+ * The blocks and titles in `focusedIds` hold a caret, and win their conflicts.
+ */
+export async function mergePage(transaction, remoteRecords, focusedIds) {
   const syncRecords = indexById(
     await getSyncRecords(
       transaction,
@@ -127,11 +131,11 @@ export async function mergePage(transaction, remoteRecords) {
 
   const storedRecords = await getRecordsById(transaction, changedRecords);
   const results = changedRecords.map(remote =>
-    mergeRemoteRecord(
-      remote,
-      storedRecords.get(remote.id),
-      syncRecords.get(remote.id),
-    ),
+    mergeRemoteRecord(remote, {
+      stored: storedRecords.get(remote.id),
+      previous: syncRecords.get(remote.id),
+      isFocused: focusedIds.includes(remote.id),
+    }),
   );
   const changedResults = results.filter(result => result.record);
   for (const [type, group] of groupItems(

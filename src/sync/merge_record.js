@@ -40,7 +40,7 @@ export function mergeRecord(type, {base, local, remote, isLocalPreferred}) {
       liveVersion !== null && (base === null || isEdited(base, liveVersion));
     return {fields: isRestored ? liveVersion : null, losingBody: null};
   }
-  return (isLocalPreferred ?? local.updatedAt > remote.updatedAt)
+  return isLocalPreferred || local.updatedAt > remote.updatedAt
     ? merge({base, winner: local, loser: remote})
     : merge({base, winner: remote, loser: local});
 }

@@ -10,7 +10,7 @@ import {
   removeUnusedFiles,
 } from './record_assets';
 import {RECORD_SCHEMA_VERSION} from './record_fields';
-import {isKnownType} from './record_validation';
+import {isKnownRecord} from './record_validation';
 
 async function fetchPage(syncStore, cursor) {
   try {
@@ -38,14 +38,14 @@ async function pullPage(context, accountId) {
     throw new SyncError('newerSchema');
   }
 
-  const knownRecords = page.records.filter(record => isKnownType(record.type));
+  const knownRecords = page.records.filter(isKnownRecord);
   const records = await readExternalFields(files, [
     ...indexById(knownRecords).values(),
   ]);
   const installedFiles = await installAttachmentFiles(files, records);
   await database.write(
     async transaction => {
-      await mergePage(transaction, records);
+      await mergePage(transaction, records, context.getFocusedIds());
       await updateSyncState(transaction, {
         accountId,
         zoneId,

@@ -59,7 +59,11 @@ const CHECKS_BY_TYPE = {
   },
 };
 
-export const isKnownType = type => Object.hasOwn(CHECKS_BY_TYPE, type);
+/** True when the envelope of a pulled record is one that this version writes. */
+export const isKnownRecord = ({type, writeIds}) =>
+  Object.hasOwn(CHECKS_BY_TYPE, type) &&
+  Array.isArray(writeIds) &&
+  writeIds.every(isString);
 
 /** True when the app can store and show `fields`. A tombstone's null is valid. */
 export const isValidFields = (type, fields) =>

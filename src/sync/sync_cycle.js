@@ -34,10 +34,10 @@ async function exchangeChanges(context, accountId) {
 
 /**
  * Runs one cycle: check the account, pull, push, and repeat after a conflict.
- * `context` is `{database, files, syncStore, flushDrafts}`, with the optional
- * listeners `onPagePulled` and `onPullCompleted`. Rejects with a SyncError when
- * sync cannot finish. The cycle can stop at any step without harm, but two
- * cycles must not run on one database at once.
+ * `context` is `{database, files, syncStore, flushDrafts, getFocusedIds}`, with
+ * the optional listeners `onPagePulled` and `onPullCompleted`. Rejects with a
+ * SyncError when sync cannot finish. The cycle can stop at any step without
+ * harm, but two cycles must not run on one database at once.
  */
 export async function runSyncCycle(context) {
   const accountId = await checkAccount(context);

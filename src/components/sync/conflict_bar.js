@@ -61,6 +61,7 @@ export function ConflictBar({block}) {
 
   return (
     <View style={styles.bar}>
+      <View style={styles.pointer} />
       <View style={styles.heading}>
         <Icon name="git-merge" size={16} />
         <View style={styles.labels}>
@@ -86,7 +87,7 @@ export function ConflictBar({block}) {
 
 const useStyles = createStyles(({colors}) => ({
   bar: {
-    marginTop: 4,
+    marginTop: 8,
     marginBottom: 8,
     paddingTop: 10,
     paddingBottom: 3,
@@ -95,6 +96,19 @@ const useStyles = createStyles(({colors}) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  // Points at the copy.
+  pointer: {
+    position: 'absolute',
+    top: -6.5,
+    left: 15,
+    width: 11,
+    height: 11,
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    transform: [{rotate: '45deg'}],
   },
   heading: {flexDirection: 'row', alignItems: 'center', gap: 10},
   labels: {flex: 1},

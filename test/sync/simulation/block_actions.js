@@ -63,6 +63,7 @@ export function replaceText(context) {
 
 /** Leaves a block open in the editor. Its draft is saved later, against a base that may be stale. */
 export function openDraft(context) {
+  context.device.focusedIds[0] = context.block.id;
   context.device.saveOpenDraft = () => appendWord(context);
 }
 

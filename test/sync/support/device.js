@@ -46,21 +46,25 @@ function observeDatabase(database, onStep) {
 export async function openDevice({name, cloud, getTime}) {
   let idCount = 0;
   const createId = () => `${name}-${String((idCount += 1)).padStart(9, '0')}`;
-  const database = await openDatabase(openSqliteDriver(':memory:'), {
+  const driver = openSqliteDriver(':memory:');
+  const database = await openDatabase(driver, {
     createId,
     getTime,
   });
   const files = createMemoryFiles();
   const syncStore = createFakeSyncStore({files, cloud, accountId: ACCOUNT_ID});
+  const focusedIds = [];
   const listRecords = type =>
     database.read(reader => selectRecords(reader, type, 'ORDER BY id'));
 
   return {
     name,
+    driver,
     database,
     files,
     syncStore,
     listRecords,
+    focusedIds,
     write: database.write,
 
     /** Runs one cycle. `onStep(name)` runs between its steps, and can throw to crash it. */
@@ -78,6 +82,7 @@ export async function openDevice({name, cloud, getTime}) {
           onStep,
         ),
         flushDrafts: async () => {},
+        getFocusedIds: () => focusedIds,
       }),
 
     /** Returns the synced fields of every record, by id. */
