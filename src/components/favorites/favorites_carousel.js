@@ -104,6 +104,7 @@ export function FavoritesCarousel({
   return (
     <Animated.ScrollView
       ref={dragState.scrollRef}
+      testID="favorites"
       horizontal
       showsHorizontalScrollIndicator={false}
       snapToInterval={slotWidth}

@@ -1,9 +1,7 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {QueryPlaceholder} from '../controls/query_placeholder';
 import {SectionHeader} from '../controls/section_header';
-import {Text} from '../controls/text';
 import {usePagedQuery} from '../hooks/use_paged_query';
 import {useStore} from '../hooks/use_store';
 import {useLibraryAction} from '../library/use_library_action';
@@ -29,18 +27,7 @@ export const FavoritesSection = observer(function FavoritesSection() {
 
   return (
     <>
-      <View style={styles.header}>
-        <SectionHeader title={t('library.favorites.title')} />
-        {query.rows.length > 1 && (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            aria-hidden
-            style={styles.hint}>
-            {t('library.favorites.reorderHint')}
-          </Text>
-        )}
-      </View>
+      <SectionHeader title={t('library.favorites.title')} />
       <FavoritesCarousel
         documents={query.rows}
         shape={settings.cardShape}
@@ -50,9 +37,4 @@ export const FavoritesSection = observer(function FavoritesSection() {
       />
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  header: {flexDirection: 'row', alignItems: 'center', gap: 12},
-  hint: {flex: 1, marginTop: 10, textAlign: 'right'},
 });

@@ -14,12 +14,18 @@ export function useTrashActions() {
   const runAction = useLibraryAction();
   const runWithinLimit = useDocumentLimit();
 
-  const confirmPurge = options =>
-    dialogs.confirm({
+  async function confirmPurge(options) {
+    const isConfirmed = await dialogs.confirm({
       ...options,
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
+    if (isConfirmed) {
+      // A pending Undo may refer to a document that is about to be purged.
+      toast.dismiss();
+    }
+    return isConfirmed;
+  }
 
   async function restoreDocument(id) {
     const folder = await library.restoreDocument(id);

@@ -14,7 +14,7 @@ export const SidebarDocument = memo(function SidebarDocument({
 }) {
   const {t} = useTranslation();
   if (!document) {
-    return <SidebarRow />;
+    return <SidebarRow icon="file-text" depth={depth} />;
   }
 
   async function moveToTrash() {

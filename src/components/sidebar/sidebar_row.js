@@ -8,7 +8,7 @@ import {getIndentWidth} from '../library/indentation';
 
 const PADDING = 12;
 
-/** One line of the sidebar. Without `onPress` it is a blank of the same height. */
+/** One line of the sidebar. Without `onPress` it is a placeholder of the same height. */
 export function SidebarRow({
   icon,
   label,
@@ -20,10 +20,12 @@ export function SidebarRow({
   ...props
 }) {
   const styles = useStyles();
+  const paddingLeft = PADDING + getIndentWidth(depth);
   if (!onPress) {
     return (
-      <View aria-hidden style={styles.row}>
-        <Text style={styles.label}> </Text>
+      <View aria-hidden style={[styles.row, {paddingLeft}]}>
+        <Icon name={icon} size={19} color="border" />
+        <Text style={[styles.label, styles.placeholder]}> </Text>
       </View>
     );
   }
@@ -36,11 +38,7 @@ export function SidebarRow({
       onPress={onPress}
       pressedStyle={styles.pressed}
       {...props}
-      style={[
-        styles.row,
-        {paddingLeft: PADDING + getIndentWidth(depth)},
-        isSelected && styles.selected,
-      ]}>
+      style={[styles.row, {paddingLeft}, isSelected && styles.selected]}>
       <Icon name={icon} size={19} color={color} />
       <Text
         color={color}
@@ -71,5 +69,10 @@ const useStyles = createStyles(({colors}) => ({
   pressed: {backgroundColor: colors.border},
   selected: {backgroundColor: colors.accentSoft},
   label: {flex: 1, fontFamily: FONTS.medium, fontSize: 15, lineHeight: 20},
+  placeholder: {
+    maxWidth: '60%',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.border,
+  },
   selectedLabel: {fontFamily: FONTS.bold},
 }));

@@ -6,13 +6,14 @@ import {useLibraryAction} from '../../library/use_library_action';
 /** One name field and its button. A LibraryError from `onSubmit(name)` shows beneath the field. */
 export function NameForm({
   label,
-  initialName = '',
+  name,
+  onChangeName,
   submitLabel,
   onSubmit,
   ...inputProps
 }) {
   const runAction = useLibraryAction();
-  const [name, setName] = useState(initialName);
+
   const [error, setError] = useState(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
 
@@ -29,7 +30,7 @@ export function NameForm({
   }
 
   function changeName(text) {
-    setName(text);
+    onChangeName(text);
     setError(null);
   }
 

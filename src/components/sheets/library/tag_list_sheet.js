@@ -12,6 +12,7 @@ import {useLiveQuery} from '../../hooks/use_live_query';
 import {useStore} from '../../hooks/use_store';
 import {useLibraryAction} from '../../library/use_library_action';
 import {Sheet, useCloseSheet} from '../sheet';
+import {useDiscardConfirmation} from '../use_discard_confirmation';
 import {NameForm} from './name_form';
 import {SheetList} from './sheet_list';
 import {filterTags} from './tag_filtering';
@@ -29,7 +30,16 @@ export function TagListSheet() {
   const tagsQuery = useLiveQuery(library.listTags, ['tag']);
   const [query, setQuery] = useState('');
   const [renamedTag, setRenamedTag] = useState(null);
+  const [newName, setNewName] = useState('');
+  const requestClose = useDiscardConfirmation(
+    renamedTag !== null && newName !== renamedTag.name,
+  );
   const tags = tagsQuery.data;
+
+  function startRenaming(tag) {
+    setRenamedTag(tag);
+    setNewName(tag.name);
+  }
 
   async function deleteTag({tagKey, name}) {
     const ids = await library.deleteTag(tagKey);
@@ -61,7 +71,7 @@ export function TagListSheet() {
             id: 'rename',
             title: t('library.tags.rename'),
             icon: 'pencil',
-            onPress: () => setRenamedTag(tag),
+            onPress: () => startRenaming(tag),
           },
           {
             id: 'delete',
@@ -77,10 +87,11 @@ export function TagListSheet() {
 
   if (renamedTag) {
     return (
-      <Sheet title={t('library.tags.rename')}>
+      <Sheet title={t('library.tags.rename')} onRequestClose={requestClose}>
         <NameForm
           label={t('library.tags.name')}
-          initialName={renamedTag.name}
+          name={newName}
+          onChangeName={setNewName}
           submitLabel={t('common.save')}
           autoCapitalize="none"
           onSubmit={name =>
@@ -102,6 +113,7 @@ export function TagListSheet() {
     <Sheet
       title={t('library.tags.manage')}
       isScrollable={false}
+      onRequestClose={requestClose}
       header={
         isSearchable && (
           <SearchField
