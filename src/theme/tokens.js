@@ -68,7 +68,7 @@ export const FONTS = {
 };
 
 export const TYPOGRAPHY = {
-  screenTitle: {fontFamily: FONTS.serif, fontSize: 30, lineHeight: 38},
+  screenTitle: {fontFamily: FONTS.serif, fontSize: 30, lineHeight: 40},
   documentTitle: {fontFamily: FONTS.serif, fontSize: 28, lineHeight: 36},
   heading1: {fontFamily: FONTS.serif, fontSize: 22, lineHeight: 29},
   heading2: {fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24},

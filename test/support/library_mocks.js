@@ -10,3 +10,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 require('react-native-reanimated').setUpTests();
+
+// Metro resolves this entry's "react-native" field. Jest takes "main", a CommonJS
+// build in which the worklets plugin cannot recognize the gesture callbacks.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
