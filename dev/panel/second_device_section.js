@@ -13,6 +13,9 @@ import {
 import {PanelButton} from './panel_button';
 import {PanelSection} from './panel_section';
 
+// Overlapping actions would conflict with each other.
+let queueTail = Promise.resolve();
+
 const getOpenDocumentId = () =>
   navigationRef.getCurrentRoute()?.params?.documentId;
 
@@ -58,6 +61,7 @@ export function SecondDeviceSection({store}) {
   };
 
   async function runAction(label) {
+    setStatus(`Working: ${label}…`);
     try {
       await store.sync.syncNow();
       await actions[label]();
@@ -74,7 +78,9 @@ export function SecondDeviceSection({store}) {
         <PanelButton
           key={label}
           label={label}
-          onPress={() => runAction(label)}
+          onPress={() => {
+            queueTail = queueTail.then(() => runAction(label));
+          }}
         />
       ))}
       <p role="status">{status}</p>

@@ -64,7 +64,15 @@ export function replaceText(context) {
 /** Leaves a block open in the editor. Its draft is saved later, against a base that may be stale. */
 export function openDraft(context) {
   context.device.focusedIds[0] = context.block.id;
-  context.device.saveOpenDraft = () => appendWord(context);
+  context.device.saveOpenDraft = async () => {
+    // A draft brings back the caption of a purged image, but cannot bring back its file.
+    const {attachmentId} = context.block.content;
+    const attachments = await context.device.listRecords('attachment');
+    if (!attachments.some(({id}) => id === attachmentId)) {
+      context.ledger.purgedAttachmentIds.add(attachmentId);
+    }
+    await appendWord(context);
+  };
 }
 
 export async function saveOpenDraft({device}) {

@@ -28,7 +28,7 @@ export async function isConverged(devices) {
 const findDuplicates = values =>
   values.filter((value, index) => values.indexOf(value) !== index);
 
-async function listMissingFiles(device, blocks) {
+async function listMissingFiles(device, blocks, ledger) {
   const attachments = await device.listRecords('attachment');
   const paths = device.files.listPaths();
   const hasFile = id =>
@@ -39,7 +39,7 @@ async function listMissingFiles(device, blocks) {
     );
   return blocks
     .flatMap(block => block.content.attachmentId ?? [])
-    .filter(id => !hasFile(id));
+    .filter(id => !hasFile(id) && !ledger.purgedAttachmentIds.has(id));
 }
 
 /** Returns a description of each invariant that the converged `device` violates. */
@@ -60,7 +60,7 @@ export async function listViolations(device, {ledger, isSequential}) {
     'duplicate link': findDuplicates(
       links.map(link => `${link.documentId} ${link.url}`),
     ),
-    'missing file': await listMissingFiles(device, blocks),
+    'missing file': await listMissingFiles(device, blocks, ledger),
     'false conflict': blocks
       .filter(block => isSequential && block.content.conflictOf)
       .map(block => block.id),

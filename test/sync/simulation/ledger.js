@@ -5,6 +5,7 @@ export function createLedger() {
   const requiredWords = new Set();
   let wordCount = 0;
   return {
+    purgedAttachmentIds: new Set(),
     createWord() {
       wordCount += 1;
       requiredWords.add(`w${wordCount}`);
