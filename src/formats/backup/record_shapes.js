@@ -114,7 +114,7 @@ const isDocument = matchFields({
   createdAt: isTime,
   deletedAt: allowAbsent(isTime),
   openedAt: allowAbsent(isTime),
-  version: isSize,
+  version: allowAbsent(isSize),
 });
 
 const isAttachment = matchFields({
@@ -125,21 +125,34 @@ const isAttachment = matchFields({
   sizeBytes: isSize,
 });
 
+const isFolder = matchFields({
+  ...RECORD,
+  name: isText,
+  parentId: allowAbsent(isId),
+  createdAt: isTime,
+});
+const isManualLink = matchLink('manual');
+const isCollectedLink = matchLink('auto');
+
+/** The check for one record, by record type. Sync applies it to pulled records. */
+export const RECORD_CHECKS = {
+  folder: isFolder,
+  document: isDocument,
+  block: isBlock,
+  attachment: isAttachment,
+  link: link => isManualLink(link) || isCollectedLink(link),
+};
+
 /** The check for one element of a page, by page kind. */
 export const PAGE_RECORD_CHECKS = {
-  folders: matchFields({
-    ...RECORD,
-    name: isText,
-    parentId: allowAbsent(isId),
-    createdAt: isTime,
-  }),
+  folders: isFolder,
   documents: matchFields({
     document: isDocument,
     blocks: matchList(isBlock),
     attachments: matchList(isAttachment),
-    links: matchList(matchLink('auto')),
+    links: matchList(isCollectedLink),
   }),
-  links: matchLink('manual'),
+  links: isManualLink,
 };
 
 export const isManifest = matchFields({
