@@ -46,7 +46,7 @@ export function FileBlock({block, onLongPress}) {
       tintIndex={TINT_INDEX}
       title={fileName}
       subtitle={attachment && describeFile(attachment)}
-      onPress={openFile}
+      onPress={attachment && openFile}
       onLongPress={onLongPress}
     />
   );
