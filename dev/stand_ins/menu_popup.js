@@ -11,6 +11,7 @@ function clampToWindow(offset, size, windowSize) {
 
 export function MenuPopup({anchor, rootMenu, onClose}) {
   const dialogRef = useRef(null);
+  const hasOwnPress = useRef(false);
   const [submenu, setSubmenu] = useState(null);
   const {title, actions} = submenu ?? rootMenu;
 
@@ -32,6 +33,20 @@ export function MenuPopup({anchor, rootMenu, onClose}) {
     }
   }
 
+  function handlePointerDown({target, currentTarget}) {
+    hasOwnPress.current = true;
+    if (target === currentTarget) {
+      currentTarget.close();
+    }
+  }
+
+  // Lifting the finger that opened the menu clicks the item beneath it. A key has no `detail`.
+  function ignoreOpeningClick(event) {
+    if (event.detail > 0 && !hasOwnPress.current) {
+      event.stopPropagation();
+    }
+  }
+
   // A portal's events bubble to its React ancestors, which may be pressable rows.
   return createPortal(
     <dialog
@@ -42,9 +57,8 @@ export function MenuPopup({anchor, rootMenu, onClose}) {
       onClose={onClose}
       onClick={event => event.stopPropagation()}
       onContextMenu={event => event.preventDefault()}
-      onPointerDown={({target, currentTarget}) =>
-        target === currentTarget && currentTarget.close()
-      }>
+      onClickCapture={ignoreOpeningClick}
+      onPointerDown={handlePointerDown}>
       {title ? <p>{title}</p> : null}
       {actions.map(action => (
         <button
