@@ -6,7 +6,11 @@ globalThis.sqlite3ApiConfig = {warn() {}};
 
 const connectionPromise = initializeSqlite()
   .then(sqlite => sqlite.installOpfsSAHPoolVfs({name: 'ribbonleaf'}))
-  .then(pool => new pool.OpfsSAHPoolDb('/ribbonleaf.db'));
+  .then(pool => new pool.OpfsSAHPoolDb('/ribbonleaf.db'))
+  // Each page access is slow in a private browser context, so keep 64 MB of pages in memory.
+  .then(connection =>
+    connection.exec('PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY'),
+  );
 
 const OPERATIONS = {
   exec(connection, sql) {
