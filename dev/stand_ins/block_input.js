@@ -1,4 +1,4 @@
-import {useImperativeHandle, useRef} from 'react';
+import {useEffect, useImperativeHandle, useRef} from 'react';
 import {StyleSheet, Text, TextInput, View} from 'react-native';
 
 // On a phone, a tap on a button leaves the input focused.
@@ -35,6 +35,25 @@ export function BlockInput({
     }),
     [],
   );
+
+  // A textarea is slow to insert many lines, which the editor would remove again.
+  const {onChangeText} = props;
+  useEffect(() => {
+    const input = inputRef.current;
+    function handlePaste(event) {
+      const pastedText = event.clipboardData.getData('text/plain');
+      if (pastedText.includes('\n')) {
+        event.preventDefault();
+        onChangeText(
+          input.value.slice(0, input.selectionStart) +
+            pastedText +
+            input.value.slice(input.selectionEnd),
+        );
+      }
+    }
+    input.addEventListener('paste', handlePaste);
+    return () => input.removeEventListener('paste', handlePaste);
+  }, [onChangeText]);
 
   function handleKeyPress(event) {
     const {selectionStart: start, selectionEnd: end} = event.target;

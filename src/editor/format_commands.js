@@ -10,9 +10,9 @@ const WORD_CHARACTER = /[\p{L}\p{M}\p{N}'’]/u;
 export const canFormat = block => INLINE_TEXT_TYPES.has(block?.type);
 
 /** Returns the {start, end, contentEnd} of the run in `style` that encloses the selection, markers included. */
-function findStyledRun(text, {start, end}, style) {
+function findStyledRun(spans, {start, end}, style) {
   const runs = [];
-  for (const span of parseInline(text).filter(candidate => candidate[style])) {
+  for (const span of spans.filter(candidate => candidate[style])) {
     if (runs.at(-1)?.end !== span.start) {
       runs.push({start: span.start});
     }
@@ -39,11 +39,17 @@ function isInEmptyPair({head, tail}, marker) {
   return marker.length === 1 ? depth % 2 === 1 : depth >= 2;
 }
 
-export function isStyleActive(state, style) {
+/** Returns the styles that text typed at the selection would have. */
+export function getActiveStyles(state) {
   const context = getSelectionContext(state);
-  return (
-    isInEmptyPair(context, MARKERS[style]) ||
-    Boolean(findStyledRun(context.block.content.text, state.selection, style))
+  if (!canFormat(context.block)) {
+    return [];
+  }
+  const spans = parseInline(context.block.content.text);
+  return Object.keys(MARKERS).filter(
+    style =>
+      isInEmptyPair(context, MARKERS[style]) ||
+      findStyledRun(spans, state.selection, style),
   );
 }
 
@@ -125,7 +131,7 @@ export function toggleStyle(state, style) {
   }
   const marker = MARKERS[style];
   const isCaret = selection.start === selection.end;
-  const run = findStyledRun(block.content.text, selection, style);
+  const run = findStyledRun(parseInline(block.content.text), selection, style);
   if (run && isCaret && selection.end >= run.contentEnd) {
     return {changes: [], selection: createCaret(block.id, run.end)};
   }
@@ -142,7 +148,7 @@ export function toggleStyle(state, style) {
   if (
     isCaret &&
     tail.startsWith(marker) &&
-    findStyledRun(closedText, closingCaret, style)
+    findStyledRun(parseInline(closedText), closingCaret, style)
   ) {
     return {
       changes: [

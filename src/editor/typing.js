@@ -1,9 +1,11 @@
+import {LIST_TYPES} from '../utils/block_types';
 import {
   countCharacters,
   MAX_TEXT_BYTES,
   MAX_TITLE_LENGTH,
 } from '../utils/limits';
 import {normalizeUrl} from '../utils/link_detection';
+import {indentBlocks} from './block_commands';
 import {createParagraph} from './block_content';
 import {TITLE_ID} from './block_sequence';
 import {canFormat, insertLink} from './format_commands';
@@ -49,6 +51,9 @@ function planLine(state, text) {
   }
   if (block.type === 'code' || text === '') {
     return {commands: [typeText(text)]};
+  }
+  if (text === '\t' && LIST_TYPES.has(block.type)) {
+    return {commands: [current => indentBlocks(current, [block.id], 1)]};
   }
   const label = block.content.text.slice(start, end).trim();
   const url = /^https?:\/\/\S+$/i.test(text) && normalizeUrl(text);

@@ -33,6 +33,9 @@ export function BlockInput({ref, text, revision, children, ...props}) {
       submitBehavior="newline"
       textAlignVertical="top"
       disableFullscreenUI
+      smartInsertDelete={false}
+      // A scroll that starts on the input must not focus it.
+      rejectResponderTermination={false}
       importantForAutofill="no"
       {...props}>
       <Text style={revisionStyle}>{children}</Text>

@@ -36,6 +36,23 @@ export async function openSession(
   return session;
 }
 
+/** Opens `lines` without a database, and never saves them. */
+export function createUnsavedSession(lines) {
+  const {blocks, selection, createId} = createState(lines);
+  const database = {createId, getTime: Date.now};
+  const session = new EditorSession({
+    database,
+    clipboard: new BlockClipboard({database}),
+  });
+  session.showDocument({
+    title: blocks.get('title').content.text,
+    blocks: blocks.getAll(),
+  });
+  session.view.setSelection(selection);
+  session.saver.stop();
+  return session;
+}
+
 export const insertText = (session, text) =>
   session.insertText(session.view.selection, text);
 

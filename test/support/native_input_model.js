@@ -9,7 +9,6 @@ export class NativeInputModel {
   events = [];
   updates = [];
 
-  /** With `isAndroid`, an applied text is reported as a change. */
   constructor(controller, {isAndroid}) {
     Object.assign(this, {
       controller,
@@ -61,12 +60,29 @@ export class NativeInputModel {
     if (update?.eventCount !== this.eventCount) {
       return;
     }
-    const isChanged = update.text !== this.text;
-    const distanceFromEnd = this.text.length - this.caret;
-    this.text = update.text;
-    this.caret =
-      update.selection?.end ?? Math.max(0, this.text.length - distanceFromEnd);
-    if (this.isAndroid && isChanged) {
+    if (this.isAndroid) {
+      this.applyOnAndroid(update);
+    } else {
+      const distanceFromEnd = this.text.length - this.caret;
+      this.text = update.text;
+      this.caret =
+        update.selection?.end ??
+        Math.max(0, this.text.length - distanceFromEnd);
+    }
+  }
+
+  /** The selection applies first. The text then moves it proportionally, and is reported as a change. */
+  applyOnAndroid({text, selection}) {
+    if (selection) {
+      this.caret = Math.min(selection.end, this.text.length);
+      this.events.push({caret: this.caret});
+    }
+    if (text !== this.text) {
+      this.caret =
+        this.text === ''
+          ? text.length
+          : Math.floor((this.caret * text.length) / this.text.length);
+      this.text = text;
       this.reportChange();
     }
   }

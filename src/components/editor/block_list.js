@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {
   KeyboardAwareScrollView,
+  KeyboardController,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
 import {continueAtEnd} from '../../editor/text_commands';
@@ -72,6 +73,14 @@ export const BlockList = observer(function BlockList({
     }
   }
 
+  function continueWriting() {
+    // Android's Back hides the keyboard and leaves the input focused.
+    if (view.hasFocus && keyboardHeight === 0) {
+      KeyboardController.setFocusTo('current');
+    }
+    session.runCommand(continueAtEnd);
+  }
+
   const selectedIdSet = new Set(selectedIds);
   let spacerCount = 0;
   const renderItem = ({id, spacerHeight}) =>
@@ -106,6 +115,7 @@ export const BlockList = observer(function BlockList({
         bottomOffset={barHeight + CARET_MARGIN}
         disableScrollOnKeyboardHide
         keyboardShouldPersistTaps="always"
+        keyboardDismissMode="interactive"
         removeClippedSubviews={false}
         scrollEnabled={!drag}
         // Rows above an opened block are measured only on the way up.
@@ -134,9 +144,7 @@ export const BlockList = observer(function BlockList({
           role="button"
           aria-label={t('editor.continueWriting')}
           style={styles.tail}
-          onPress={() =>
-            range ? view.clearRange() : session.runCommand(continueAtEnd)
-          }
+          onPress={range ? view.clearRange : continueWriting}
         />
       </KeyboardAwareScrollView>
       {drag && (

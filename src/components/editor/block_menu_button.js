@@ -5,8 +5,13 @@ import {
   deleteBlocks,
   duplicateBlocks,
   indentBlocks,
+  insertBlock,
 } from '../../editor/block_commands';
-import {hasFormat, isTextBlock} from '../../editor/block_content';
+import {
+  createParagraph,
+  hasFormat,
+  isTextBlock,
+} from '../../editor/block_content';
 import {createCaret} from '../../editor/changes';
 import {joinBackward} from '../../editor/text_commands';
 import {MenuButton} from '../controls/menu_button';
@@ -93,6 +98,12 @@ export const BlockMenuButton = observer(function BlockMenuButton({
       }),
     traits.canJoin &&
       createItem('join', 'merge', () => session.runCommand(joinToPrevious)),
+    isSelecting &&
+      createItem('addTextBelow', 'pilcrow', () =>
+        session.runCommand(insertBlock, createParagraph(), {
+          anchorId: view.targetIds.at(-1),
+        }),
+      ),
     createItem('duplicate', 'copy', bindCommand(duplicateBlocks)),
     isSelecting
       ? createItem('selectAll', 'square-dashed', () =>

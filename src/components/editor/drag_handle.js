@@ -13,7 +13,13 @@ const MOVE_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
  * The grip that reorders a row. Beside text being edited it stays within the
  * margin; `isProminent` gives it a full target. `onMove(direction)` serves screen readers.
  */
-export function DragHandle({blockId, dragHandlers, isProminent, onMove}) {
+export function DragHandle({
+  blockId,
+  dragHandlers,
+  isProminent,
+  onMove,
+  style,
+}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {translationY, startDrag, finishDrag} = dragHandlers;
@@ -44,7 +50,7 @@ export function DragHandle({blockId, dragHandlers, isProminent, onMove}) {
           onMove(nativeEvent.actionName === 'increment' ? -1 : 1)
         }
         collapsable={false}
-        style={[styles.target, isProminent && styles.prominentTarget]}>
+        style={[styles.target, isProminent && styles.prominentTarget, style]}>
         <View style={isProminent ? styles.tile : styles.grip}>
           <Icon
             name="grip-vertical"

@@ -32,13 +32,13 @@ export const EditorHeader = observer(function EditorHeader({
   const {document, documentId, view} = session;
   const hasCompleted = useComputed(hasCompletedItems, session);
 
-  const afterSaving = action => async () => {
+  // The actions that read the stored text wait for the drafts themselves.
+  const withoutKeyboard = action => () => {
     actions.hideKeyboard();
-    await editor.flushDrafts();
     action(session.document);
   };
   const openRoute = name =>
-    afterSaving(() => navigation.navigate(name, {documentId}));
+    withoutKeyboard(() => navigation.navigate(name, {documentId}));
 
   const copyText = () =>
     runAction(async () => {
@@ -57,14 +57,14 @@ export const EditorHeader = observer(function EditorHeader({
     ...fields,
   });
   const items = [
-    createItem('tags', 'tag', afterSaving(editTags)),
-    createItem('placeOnDay', 'calendar', afterSaving(placeOnDay)),
-    createItem('move', 'folder-input', afterSaving(move)),
-    createItem('duplicate', 'copy', afterSaving(duplicate)),
+    createItem('tags', 'tag', withoutKeyboard(editTags)),
+    createItem('placeOnDay', 'calendar', withoutKeyboard(placeOnDay)),
+    createItem('move', 'folder-input', withoutKeyboard(move)),
+    createItem('duplicate', 'copy', withoutKeyboard(duplicate)),
     createItem(
       'export',
       'share',
-      afterSaving(() => showSheet('export', {documentId})),
+      withoutKeyboard(() => showSheet('export', {documentId})),
     ),
     createItem('copyText', 'clipboard', copyText),
     createItem('selectBlocks', 'square-dashed', () =>
@@ -77,7 +77,7 @@ export const EditorHeader = observer(function EditorHeader({
     hasCompleted &&
       createItem('uncheckAll', 'square', () => session.runCommand(uncheckAll)),
     createItem('completedItems', 'check-check', actions.showCompletedItems),
-    createItem('delete', 'trash-2', afterSaving(onDelete), {
+    createItem('delete', 'trash-2', withoutKeyboard(onDelete), {
       isDestructive: true,
     }),
   ];

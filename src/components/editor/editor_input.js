@@ -29,7 +29,7 @@ export const EditorInput = observer(function EditorInput({
         session,
         rowKey: view.rowKeys.get(block.id),
         blockId: block.id,
-        isBackspaceAmbiguous: Platform.OS === 'android',
+        isAndroid: Platform.OS === 'android',
       }),
   );
   // A caret request or a rejected edit notifies the block without changing it.

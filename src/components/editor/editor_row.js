@@ -86,6 +86,7 @@ export const EditorRow = observer(function EditorRow({
           dragHandlers={dragHandlers}
           isProminent={isSelecting}
           onMove={actions.moveTargets}
+          style={block.type === 'heading' && styles.headingHandle}
         />
       )}
     </View>
@@ -94,5 +95,6 @@ export const EditorRow = observer(function EditorRow({
 
 const useStyles = createStyles(({colors}) => ({
   selected: {backgroundColor: `${colors.accent}26`},
+  headingHandle: {top: 10},
   highlighted: {backgroundColor: colors.highlight},
 }));

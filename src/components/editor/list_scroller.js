@@ -3,8 +3,8 @@ import {TITLE_ID} from '../../editor/block_sequence';
 import {RowGeometry} from '../../editor/row_geometry';
 
 const REVEAL_MARGIN = 16;
-// Rows that mount around the target shift it, so a reveal follows it this long.
-const REVEAL_DURATION_MS = 400;
+const LAYOUT_REST_MS = 300;
+const MAX_CORRECTION_COUNT = 6;
 
 // Estimates err low, which mounts a few rows too many and never leaves a gap.
 function estimateHeight(block) {
@@ -52,7 +52,7 @@ export class ListScroller {
   scrollTo(offset) {
     const scrollTop = Math.max(0, offset);
     if (Math.abs(scrollTop - this.scrollTop) >= 1) {
-      this.scrollView.scrollTo({y: scrollTop, animated: false});
+      this.scrollView?.scrollTo({y: scrollTop, animated: false});
       this.setScrollTop(scrollTop);
     }
   }
@@ -67,12 +67,7 @@ export class ListScroller {
 
   /** Scrolls the least that shows the row, or with `isCentered` puts it in the upper third. */
   revealRow(blockId, {isCentered = false} = {}) {
-    this.stopReveal();
-    this.target = {blockId, isCentered};
-    this.timer = setTimeout(
-      this.stopReveal,
-      REVEAL_DURATION_MS * (isCentered ? 3 : 1),
-    );
+    this.target = {blockId, isCentered, correctionCount: 0};
     this.scheduleReveal();
   }
 
@@ -82,13 +77,21 @@ export class ListScroller {
     cancelAnimationFrame(this.frame);
   };
 
+  // Rows that mount around the target shift it, so a reveal repeats until the layout rests.
   scheduleReveal = () => {
-    if (this.target) {
-      cancelAnimationFrame(this.frame);
-      this.frame = requestAnimationFrame(() =>
-        this.scrollTo(this.getRevealOffset(this.target)),
-      );
+    const {target} = this;
+    if (!target) {
+      return;
     }
+    clearTimeout(this.timer);
+    cancelAnimationFrame(this.frame);
+    this.frame = requestAnimationFrame(() => {
+      this.scrollTo(this.getRevealOffset(target));
+      target.correctionCount += 1;
+      const delayMs =
+        target.correctionCount < MAX_CORRECTION_COUNT ? LAYOUT_REST_MS : 0;
+      this.timer = setTimeout(this.stopReveal, delayMs);
+    });
   };
 
   getRevealOffset({blockId, isCentered}) {

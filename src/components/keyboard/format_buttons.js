@@ -4,7 +4,7 @@ import {convertBlocks, indentBlocks} from '../../editor/block_commands';
 import {TITLE_ID} from '../../editor/block_sequence';
 import {
   canFormat,
-  isStyleActive,
+  getActiveStyles,
   toggleStyle,
 } from '../../editor/format_commands';
 import {LIST_TYPES} from '../../utils/block_types';
@@ -28,9 +28,7 @@ const getOption = id => BLOCK_OPTIONS.find(option => option.id === id);
 function getCaretFormat({view}) {
   const block = view.getBlock(view.focusedId ?? TITLE_ID);
   const {level, indent = 0} = block.content;
-  const activeStyles = Object.keys(STYLE_ICONS).filter(
-    style => canFormat(block) && isStyleActive(view, style),
-  );
+  const activeStyles = view.hasFocus ? getActiveStyles(view) : [];
   return {type: block.type, level, indent, activeStyles};
 }
 

@@ -5,6 +5,8 @@ import {resolveInputEdit} from '../../editor/input_edits';
 const NATIVE_UPDATE_TIMEOUT_MS = 500;
 // Android reports Backspace for autocorrect too, just before or after its change.
 const AUTOCORRECT_WINDOW_MS = 30;
+// Android applies a selection before the text that it belongs to, so it is sent again afterwards.
+const CARET_UPDATE_TIMEOUT_MS = 200;
 // A tap on another input reports blur before focus.
 const BLUR_DELAY_MS = 50;
 
@@ -13,15 +15,17 @@ export class InputController {
   /** Increases when the input must drop what it shows for the rendered text. */
   revision = 0;
   changedAt = -Infinity;
+  /** The native caret of the last change, when the document's caret went elsewhere. */
+  discardedCaret = null;
+  isNativeCaretUnknown = false;
   timers = {};
 
-  /** `isBackspaceAmbiguous` is true on Android. */
-  constructor({session, rowKey, blockId, isBackspaceAmbiguous}) {
+  constructor({session, rowKey, blockId, isAndroid}) {
     Object.assign(this, {
       session,
       view: session.view,
       rowKey,
-      isBackspaceAmbiguous,
+      isAndroid,
       renderedId: blockId,
     });
     this.selection = {start: this.text.length, end: this.text.length};
@@ -58,7 +62,7 @@ export class InputController {
   handleRender(blockId) {
     this.renderedId = blockId;
     clearTimeout(this.timers.update);
-    if (this.reported.text !== this.text) {
+    if (this.isStale) {
       const confirmUpdate = () => {
         this.reported = {text: this.text, caret: this.selection.end};
       };
@@ -69,58 +73,85 @@ export class InputController {
     }
     this.view.isCaretPending = false;
     this.selection = this.view.selection;
-    if (this.reported.text === this.text) {
+    if (!this.isStale) {
       this.reported.caret = this.selection.end;
     }
     return this.selection;
   }
 
+  get isStale() {
+    return this.reported.text !== this.text;
+  }
+
   handleChangeText = text => {
-    const {view, blockId, reported} = this;
+    const {view, isStale} = this;
     if (this.text === undefined) {
       return;
     }
     const selection = {
       ...(this.hasCaret ? view.selection : this.selection),
-      blockId,
+      blockId: this.blockId,
     };
-    const isStale = reported.text !== this.text;
     const edit = resolveInputEdit({
       text,
       current: {text: this.text, selection},
-      stale: isStale ? reported : null,
+      stale: isStale ? this.reported : null,
       caret: view.hasFocus ? view.selection : selection,
     });
     this.reported = {text, caret: edit.nativeCaret};
     if (edit.selection) {
-      clearTimeout(this.timers.backspace);
-      this.changedAt = Date.now();
-      this.session.insertText(edit.selection, edit.text);
-      this.selection = this.hasCaret ? view.selection : this.selection;
+      this.applyEdit(edit);
+    } else if (isStale && this.isAndroid && this.hasCaret) {
+      this.distrustNativeCaret();
     }
     const isRewritten = this.text !== text;
-    this.expectedCaret = isRewritten ? edit.nativeCaret : null;
+    this.discardedCaret = isRewritten ? edit.nativeCaret : null;
     if (isRewritten) {
       this.revision += 1;
       view.notifyRow(this.blockId);
     }
-    // Android applies a rendered text after its selection, and then reports it as a change.
-    const isEcho = isStale && !edit.selection && this.hasCaret;
-    if (view.hasFocus && (isRewritten || isEcho)) {
+
+    if (view.hasFocus && (isRewritten || this.isNativeCaretUnknown)) {
       view.requestCaret(view.selection);
     }
   };
 
+  applyEdit({selection, text}) {
+    const {view} = this;
+    clearTimeout(this.timers.backspace);
+    this.changedAt = Date.now();
+    const isMisplaced =
+      this.isNativeCaretUnknown &&
+      this.hasCaret &&
+      selection.start === selection.end;
+    this.session.insertText(isMisplaced ? view.selection : selection, text);
+    this.selection = this.hasCaret ? view.selection : this.selection;
+  }
+
+  /** Android reports a rendered text as a change once it has applied it. */
+  distrustNativeCaret() {
+    this.isNativeCaretUnknown = true;
+    this.startTimer(
+      'caret',
+      () => (this.isNativeCaretUnknown = false),
+      CARET_UPDATE_TIMEOUT_MS,
+    );
+  }
+
   handleSelectionChange = ({nativeEvent: {selection}}) => {
-    const isForDiscardedText =
-      selection.start === this.expectedCaret &&
-      selection.end === this.expectedCaret;
-    this.expectedCaret = null;
-    if (isForDiscardedText || (this.hasCaret && this.view.isCaretPending)) {
+    const isDiscarded =
+      selection.start === this.discardedCaret &&
+      selection.end === this.discardedCaret;
+    const isInTransit =
+      this.view.isCaretPending ||
+      this.isNativeCaretUnknown ||
+      (this.isAndroid && this.isStale);
+    this.discardedCaret = null;
+    if (isDiscarded || (this.hasCaret && isInTransit)) {
       return;
     }
     this.selection = selection;
-    if (this.reported.text === this.text) {
+    if (!this.isStale) {
       this.reported.caret = selection.end;
     }
     if (this.hasCaret) {
@@ -141,7 +172,7 @@ export class InputController {
     }
     const join = () =>
       this.isCaretAtStart() && this.session.runCommand(joinBackward);
-    if (!this.isBackspaceAmbiguous) {
+    if (!this.isAndroid) {
       join();
     } else if (Date.now() - this.changedAt > AUTOCORRECT_WINDOW_MS) {
       this.startTimer('backspace', join, AUTOCORRECT_WINDOW_MS);

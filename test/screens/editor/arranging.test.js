@@ -119,6 +119,14 @@ test('an image pasted into another document gets its own attachment', async () =
   );
 });
 
+test('a long press selects an embed, and text can be added below it', async () => {
+  const app = await openEditor(['formula: x', 'formula: y']);
+  fireEvent(screen.getAllByTestId('typeset-formula')[0], 'longPress');
+  await pressMenuItem('Block actions', 'Add text below');
+
+  expect(await getSavedLines(app)).toEqual(['formula: x', '', 'formula: y']);
+});
+
 test('Uncheck all resets a list', async () => {
   const app = await openEditor([
     'checklist checked: a',

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {getBlocks} from '../../../src/database/blocks';
 import {getDocument, purgeDocuments} from '../../../src/database/documents';
+import {i18n} from '../../../src/i18n/i18n';
 import {FakeBlockInput} from '../../fakes/block_input';
 import {
   focusInput,
@@ -129,6 +130,25 @@ test('a box checked in Reader is checked in the Editor', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('checkbox', {name: 'oats'})).toBeChecked();
+});
+
+test('a conflict copy is resolved in the Editor', async () => {
+  const original = {
+    id: 'original',
+    type: 'paragraph',
+    content: {text: 'stove'},
+  };
+  const copy = {
+    type: 'paragraph',
+    content: {text: 'map', conflictOf: 'original'},
+  };
+  const {documents} = await renderApp({
+    documents: [{blocks: [original, copy]}],
+  });
+  await navigateTo('Editor', {documentId: documents[0].id});
+  await pressButton(i18n.t('sync.conflict.keepCopy'));
+
+  expect(getInputTexts()).toEqual(['map']);
 });
 
 test('a long document opens at the requested block, with few rows mounted', async () => {

@@ -47,6 +47,12 @@ describe('Markdown shortcuts', () => {
   });
 });
 
+test('Tab indents a list item', async () => {
+  const session = await openLines(['bullet: a|']);
+  typeKeys(session, '\t');
+  expect(getShownLines(session)).toEqual(['bullet indent=1: a|']);
+});
+
 describe('paste', () => {
   test.each([
     ['lines become blocks', ['a|z'], 'b\r\nc\r\nd', ['ab', 'c', 'd|z']],
