@@ -45,7 +45,7 @@ function isReleaseSource(source) {
       name => !source.includes(`/node_modules/${name}/`),
     );
   }
-  return /^(\/index\.js$|\/src\/|\0polyfill:|__prelude__$)/.test(source);
+  return /^(\/index\.js$|\/src\/|\0polyfill:)/.test(source);
 }
 
 function checkBundle(platform, bundlePath) {
