@@ -45,6 +45,18 @@ export const filterReferencedAttachmentIds = (reader, ids) =>
        WHERE attachments.id = value AND content ->> 'attachmentId' = value)`,
   );
 
+/** Returns the Set of the `ids` of conflict copies that have the text and file of their original. */
+export const filterRedundantCopyIds = (reader, ids) =>
+  filterIds(
+    reader,
+    ids,
+    `EXISTS (SELECT 1 FROM blocks AS copy
+       CROSS JOIN blocks AS original ON original.id = copy.content ->> 'conflictOf'
+       WHERE copy.id = value
+         AND copy.content ->> 'text' IS original.content ->> 'text'
+         AND copy.content ->> 'attachmentId' IS original.content ->> 'attachmentId')`,
+  );
+
 /** Returns the sync records of documents that this device purged, and that have blocks again. */
 export const listPurgedDocumentsWithBlocks = reader =>
   selectSyncRecords(

@@ -3,6 +3,7 @@ import {deleteRecords} from '../database/records';
 import {
   filterEditedDocumentIds,
   filterExistingDocumentIds,
+  filterRedundantCopyIds,
   filterReferencedAttachmentIds,
   listDeferredDeletions,
   listDeferredTypes,
@@ -31,13 +32,19 @@ async function createSurvivalCheck(transaction, type, syncRecords) {
     transaction,
     syncRecords.map(({documentId}) => documentId),
   );
-  return ({id, documentId, baseSnapshot, deferredDeletion}, local) =>
-    Boolean(requiredIds?.has(id)) ||
-    (type !== 'document' &&
-      deferredDeletion === 'purge' &&
-      documentIds.has(documentId)) ||
-    mergeRecord(type, {base: baseSnapshot, local, remote: null}).fields !==
-      null;
+  // A device that missed a conflict can upload the losing text as the original again.
+  const redundantIds = await filterRedundantCopyIds(transaction, ids);
+  const isPurgeCancelled = ({id, documentId, deferredDeletion}) =>
+    type !== 'document' &&
+    deferredDeletion === 'purge' &&
+    documentIds.has(documentId) &&
+    !redundantIds.has(id);
+
+  return (syncRecord, local) =>
+    Boolean(requiredIds?.has(syncRecord.id)) ||
+    isPurgeCancelled(syncRecord) ||
+    mergeRecord(type, {base: syncRecord.baseSnapshot, local, remote: null})
+      .fields !== null;
 }
 
 async function applyBatch(transaction, type) {

@@ -12,7 +12,7 @@ import {saveConflictCopy} from './conflict_copies';
 import {isSameValue} from './merge_fields';
 import {mergeRecord} from './merge_record';
 import {getRecordsById, getSyncedFields} from './record_fields';
-import {isValidFields} from './record_validation';
+import {hasValidFields} from './record_validation';
 
 // A push can land and lose its response. Its write id then shows in the remote record.
 const isPendingLanded = ({pendingSnapshot}, remote) =>
@@ -45,7 +45,7 @@ function mergeRemoteRecord(remote, {stored, previous = {}, isFocused}) {
     documentId: previous.documentId,
   };
 
-  if (!isValidFields(type, remote.fields)) {
+  if (!hasValidFields(remote)) {
     // The local version, if there is one, replaces the unreadable record.
     return {syncRecord: {...syncRecord, isDirty: local !== null}};
   }

@@ -109,7 +109,10 @@ function applyResult(syncRecord, {status, serverTag, code}, stored) {
     : syncRecord;
 }
 
-/** Stores the per-record results of a push. A record edited meanwhile stays dirty. */
+/**
+ * Stores the per-record results of a push, and returns those that still matter.
+ * A record edited meanwhile stays dirty.
+ */
 export async function saveResults(transaction, results) {
   const resultsById = indexById(results);
   const syncRecords = await getSyncRecords(transaction, [
@@ -125,5 +128,15 @@ export async function saveResults(transaction, results) {
         storedRecords.get(syncRecord.id),
       ),
     ),
+  );
+  // An attachment that is deleted during its upload is rejected for its missing file.
+  const abandonedIds = syncRecords
+    .filter(
+      ({id, pendingSnapshot}) =>
+        pendingSnapshot.fields && !storedRecords.has(id),
+    )
+    .map(({id}) => id);
+  return results.filter(
+    ({id, code}) => code !== 'rejected' || !abandonedIds.includes(id),
   );
 }

@@ -49,10 +49,9 @@ async function pushBatch({database, files, syncStore}, entries) {
   }
   const results =
     records.length > 0 ? await pushRecords(syncStore, records) : [];
-  await database.write(transaction => saveResults(transaction, results), {
+  return database.write(transaction => saveResults(transaction, results), {
     origin: 'sync',
   });
-  return results;
 }
 
 // Visits each record at most once, so that continuous typing cannot prolong a push.

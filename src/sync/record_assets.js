@@ -11,7 +11,7 @@ import {
   getTransferDirectory,
   parseRemoteObject,
 } from '../utils/sync_transfer';
-import {isValidFields} from './record_validation';
+import {hasValidFields} from './record_validation';
 
 const MAX_INLINE_BYTES = 700 * 1024;
 
@@ -64,7 +64,7 @@ export async function installAttachmentFiles(files, records) {
       type === 'attachment' &&
       assetPath &&
       fields &&
-      isValidFields(type, fields)
+      hasValidFields({id, type, fields})
     ) {
       const attachment = {
         id,
