@@ -45,17 +45,23 @@ export const filterReferencedAttachmentIds = (reader, ids) =>
        WHERE attachments.id = value AND content ->> 'attachmentId' = value)`,
   );
 
-/** Returns the Set of the `ids` of conflict copies that have the text and file of their original. */
-export const filterRedundantCopyIds = (reader, ids) =>
-  filterIds(
-    reader,
-    ids,
-    `EXISTS (SELECT 1 FROM blocks AS copy
-       CROSS JOIN blocks AS original ON original.id = copy.content ->> 'conflictOf'
-       WHERE copy.id = value
-         AND copy.content ->> 'text' IS original.content ->> 'text'
-         AND copy.content ->> 'attachmentId' IS original.content ->> 'attachmentId')`,
+/**
+ * Returns the Set of the blocks that repeat the other side of a conflict in
+ * `documentIds`. Of an equal pair that is the copy, unless only the original
+ * has a deferred deletion.
+ */
+export async function getRedundantBlockIds(reader, documentIds) {
+  const rows = await reader.getAll(
+    `SELECT iif(deferredDeletion IS NULL, original.id, copy.id) AS id FROM blocks AS copy
+     CROSS JOIN blocks AS original ON original.id = copy.content ->> 'conflictOf'
+     CROSS JOIN syncRecords ON syncRecords.id = copy.id
+     WHERE copy.documentId IN ${JSON_LIST}
+       AND copy.content ->> 'text' IS original.content ->> 'text'
+       AND copy.content ->> 'attachmentId' IS original.content ->> 'attachmentId'`,
+    [JSON.stringify(documentIds)],
   );
+  return new Set(rows.map(row => row.id));
+}
 
 /** Returns the sync records of documents that this device purged, and that have blocks again. */
 export const listPurgedDocumentsWithBlocks = reader =>

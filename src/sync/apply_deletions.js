@@ -3,8 +3,8 @@ import {deleteRecords} from '../database/records';
 import {
   filterEditedDocumentIds,
   filterExistingDocumentIds,
-  filterRedundantCopyIds,
   filterReferencedAttachmentIds,
+  getRedundantBlockIds,
   listDeferredDeletions,
   listDeferredTypes,
   listPurgedDocumentsWithBlocks,
@@ -28,14 +28,18 @@ const DEPENDENCY_FILTERS = {
 async function createSurvivalCheck(transaction, type, syncRecords) {
   const ids = syncRecords.map(syncRecord => syncRecord.id);
   const requiredIds = await DEPENDENCY_FILTERS[type]?.(transaction, ids);
+  const purgedChildren = syncRecords.filter(
+    ({deferredDeletion}) => type !== 'document' && deferredDeletion === 'purge',
+  );
   const documentIds = await filterExistingDocumentIds(
     transaction,
-    syncRecords.map(({documentId}) => documentId),
+    purgedChildren.map(({documentId}) => documentId),
   );
   // A device that missed a conflict can upload the losing text as the original again.
-  const redundantIds = await filterRedundantCopyIds(transaction, ids);
+  const redundantIds = await getRedundantBlockIds(transaction, [
+    ...documentIds,
+  ]);
   const isPurgeCancelled = ({id, documentId, deferredDeletion}) =>
-    type !== 'document' &&
     deferredDeletion === 'purge' &&
     documentIds.has(documentId) &&
     !redundantIds.has(id);
