@@ -42,7 +42,7 @@ export const EditorStore = types
       }
     }
 
-    function createSession(documentId) {
+    function createSession(documentId, options) {
       const session = new EditorSession({
         database,
         documentId,
@@ -50,17 +50,17 @@ export const EditorStore = types
         onSave: () => finishClosing(session),
       });
       sessions.add(session);
-      session.load();
+      session.load(options);
       return session;
     }
 
     return {
-      /** Returns the session of a new Editor screen. Drafts that failed to save come back with it. */
-      openSession(documentId) {
+      /** Returns the session of a new Editor screen. Drafts that failed to save come back with it. `options` are those of EditorSession.load. */
+      openSession(documentId, options) {
         const session =
           [...closingSessions].find(
             candidate => candidate.documentId === documentId,
-          ) ?? createSession(documentId);
+          ) ?? createSession(documentId, options);
         closingSessions.delete(session);
         // openedAt only orders Recent, and must not keep a full disk from being read.
         database

@@ -11,11 +11,11 @@ import {useDocumentActions} from '../../components/library/use_document_actions'
 import {i18n} from '../../i18n/i18n';
 import {EditorPage} from './EditorPage';
 
-function useEditorSession(documentId) {
+function useEditorSession(documentId, isPartial) {
   const {editor, toast} = useStore();
   const [session, setSession] = useState(null);
   useEffect(() => {
-    const opened = editor.openSession(documentId);
+    const opened = editor.openSession(documentId, {isPartial});
     setSession(opened);
     return () => {
       editor.closeSession(opened).then(isSaved => {
@@ -24,7 +24,7 @@ function useEditorSession(documentId) {
         }
       });
     };
-  }, [documentId, editor, toast]);
+  }, [documentId, editor, isPartial, toast]);
   return session?.documentId === documentId ? session : null;
 }
 
@@ -35,7 +35,7 @@ export const EditorScreen = observer(function EditorScreen({
   const {t} = useTranslation();
   const {documentId, blockId} = route.params;
   const {moveToTrash} = useDocumentActions();
-  const session = useEditorSession(documentId);
+  const session = useEditorSession(documentId, !blockId);
   const isFocused = useIsFocused();
   const isDeleting = useRef(false);
   const status = session?.status ?? 'loading';

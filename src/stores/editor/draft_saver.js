@@ -1,9 +1,11 @@
 import {comparer, makeObservable, observable, runInAction} from 'mobx';
 import {loadDocument} from '../../database/documents';
+import {loadPartialDocument} from '../../database/partial_documents';
 import {createTitleBlock, TITLE_ID} from '../../editor/block_sequence';
 import {saveDrafts} from '../../sync/save_drafts';
 import {indexById} from '../../utils/collections';
 
+const FIRST_SCREEN_BLOCK_COUNT = 100;
 const SAVE_DELAY_MS = 200;
 const RETRY_DELAY_MS = 2000;
 
@@ -34,13 +36,21 @@ export class DraftSaver {
     makeObservable(this, {error: observable.ref});
   }
 
-  /** Reads the document, or null when it does not exist, and follows it until `stop`. */
-  async load() {
+  /**
+   * Reads the document, or null when it does not exist, and follows it until
+   * `stop`. With `isPartial` it has only the blocks of a first screen, and the
+   * next flush reports the others.
+   */
+  async load({isPartial}) {
     const document = await this.database.read(reader =>
-      loadDocument(reader, this.documentId),
+      isPartial
+        ? loadPartialDocument(reader, this.documentId, FIRST_SCREEN_BLOCK_COUNT)
+        : loadDocument(reader, this.documentId),
     );
     if (document && !this.isStopped) {
       this.baseBlocks = indexStoredBlocks(document);
+      this.needsReload =
+        isPartial && document.blocks.length === FIRST_SCREEN_BLOCK_COUNT;
       this.unsubscribe = this.database.subscribe(({documentIds, origin}) => {
         if (origin !== this.origin && documentIds.has(this.documentId)) {
           this.needsReload = true;

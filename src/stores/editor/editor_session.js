@@ -67,11 +67,13 @@ export class EditorSession {
     });
   }
 
-  async load() {
-    await this.saver.load().then(
+  /** With `isPartial`, shows the first screen before it reads the rest. */
+  async load({isPartial = false} = {}) {
+    await this.saver.load({isPartial}).then(
       document => this.showDocument(document),
       () => this.setStatus('failed'),
     );
+    await this.saver.flush();
   }
 
   /** True while the document has neither a title nor a block. */

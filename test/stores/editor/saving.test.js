@@ -1,5 +1,8 @@
+import {when} from 'mobx';
 import {getBlocks} from '../../../src/database/blocks';
 import {editDocument, purgeDocuments} from '../../../src/database/documents';
+import {BlockClipboard} from '../../../src/stores/editor/block_clipboard';
+import {EditorSession} from '../../../src/stores/editor/editor_session';
 import {openTestDatabase, seedDocuments} from '../../support/database';
 import {
   getShownLines,
@@ -115,6 +118,30 @@ test('the empty line of a document without blocks is not stored by a title edit'
     ['title: Trip|', ''],
     ['title: Trip'],
   ]);
+});
+
+test('a long document shows its first blocks, then the rest without losing an edit', async () => {
+  const database = await openTestDatabase();
+  const lines = Array.from({length: 250}, (_, index) => `Line ${index}`);
+  const [{id: documentId}] = await seedDocuments(database, [{blocks: lines}]);
+  const clipboard = new BlockClipboard({database});
+  const session = new EditorSession({
+    database,
+    documentId,
+    clipboard,
+    onSave() {},
+  });
+
+  const loading = session.load({isPartial: true});
+  await when(() => session.status === 'ready');
+  const {ids} = session.view.outline;
+  session.insertText({blockId: ids[0], start: 0, end: 0}, '!');
+  await loading;
+  await session.saver.flush();
+
+  expect(ids).toHaveLength(100);
+  expect(getShownLines(session)).toEqual(['!|Line 0', ...lines.slice(1)]);
+  expect(await getStoredLines(session)).toEqual(['!Line 0', ...lines.slice(1)]);
 });
 
 test('a draft survives the purge of its document', async () => {
