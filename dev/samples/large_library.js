@@ -3,7 +3,8 @@ import {createDocuments} from '../../src/database/documents';
 import {createFolder} from '../../src/database/folders';
 import {yieldToScreen} from '../../src/utils/scheduling';
 
-const BATCH_SIZE = 500;
+// Few large commits: each one rewrites most index pages, which is slow in a browser.
+const BATCH_SIZE = 5000;
 const MAX_AGE_MS = 3 * 365 * 24 * 60 * 60 * 1000;
 const FOLDER_NAMES = [
   'Archive',

@@ -2,7 +2,12 @@ import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {navigationRef} from '../../src/components/layout/navigation_ref';
 import {seedFolders} from '../support/library_records';
 import {buildNotes} from '../support/library_store';
-import {advanceTime, navigateTo, renderApp} from '../support/render_app';
+import {
+  advanceTime,
+  navigateTo,
+  renderApp,
+  setWindowWidth,
+} from '../support/render_app';
 
 const DOCUMENTS = [
   {id: 'lisbon', title: 'Lisbon', folderId: 'Trips'},
@@ -53,6 +58,20 @@ test('replaces the open document instead of stacking another', async () => {
     {name: 'Tabs'},
     {name: 'Editor', params: {documentId: 'groceries'}},
   ]);
+});
+
+test('keeps the open document and its unsaved text when the window narrows', async () => {
+  await renderSidebar();
+  await navigateTo('Editor', {documentId: 'groceries'});
+  const input = screen.getByLabelText('Title');
+  fireEvent.changeText(input, 'Groceries for Friday');
+  setWindowWidth(390);
+  expect(screen.queryByTestId('sidebar')).toBeNull();
+  expect(screen.getByLabelText('Title')).toBe(input);
+  await advanceTime();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue(
+    'Groceries for Friday',
+  );
 });
 
 test('lists a document whose folder is missing at the root', async () => {

@@ -52,7 +52,7 @@ export function Sidebar() {
         },
       ]}>
       <SidebarHeader folderId={openFolderId} />
-      {isPinned && destinations}
+      {isPinned && <View style={styles.destinations}>{destinations}</View>}
       <SidebarTree
         header={!isPinned && destinations}
         openDocumentId={params.documentId}
@@ -74,6 +74,11 @@ export function Sidebar() {
 const useStyles = createStyles(({colors, scheme}) => ({
   sidebar: {
     backgroundColor: scheme === 'dark' ? colors.surface : colors.surfaceMuted,
+  },
+  destinations: {
+    paddingBottom: 6,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
   },
   footer: {paddingVertical: 6, borderTopWidth: 1, borderColor: colors.border},
 }));
