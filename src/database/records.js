@@ -51,11 +51,22 @@ function upsertRows(transaction, type, records) {
   });
 }
 
+// The 'filing' topic lets counts of folders and Trash ignore edits to text.
+const isRefiled = (document, stored) =>
+  !stored ||
+  stored.folderId !== (document.folderId ?? null) ||
+  stored.deletedAt !== (document.deletedAt ?? null);
+
 async function saveDocuments(transaction, documents) {
   const ids = documents.map(document => document.id);
   const stored = indexById(await getRecords(transaction, 'document', ids));
   await upsertRows(transaction, 'document', documents);
 
+  if (
+    documents.some(document => isRefiled(document, stored.get(document.id)))
+  ) {
+    transaction.topics.add('filing');
+  }
   const retitled = documents.filter(
     ({id, title}) => stored.get(id)?.title !== title,
   );
@@ -151,6 +162,7 @@ export async function deleteRecords(
   );
   const records = rows.map(row => decodeRecord(type, row));
   if (type === 'document') {
+    transaction.topics.add('filing');
     await unindexTextLinks(transaction, ids);
     await replaceDocumentTags(
       transaction,

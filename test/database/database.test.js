@@ -68,7 +68,12 @@ test('reports the changed documents after a commit', async () => {
   database.subscribe(listener);
   const [document] = await seedDocuments(database, [{title: 'Trip'}]);
   expect(listener.mock.calls).toEqual([
-    [{topics: new Set(['document']), documentIds: new Set([document.id])}],
+    [
+      {
+        topics: new Set(['document', 'filing']),
+        documentIds: new Set([document.id]),
+      },
+    ],
   ]);
 });
 
