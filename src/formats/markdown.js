@@ -87,13 +87,21 @@ export function serializeMarkdownDocument(document) {
 
 /**
  * Parses pasted text into [{type, content}], one paragraph for each line. A
- * reference to a file stays text, so no block has a `path`.
+ * reference to a file stays text, so no block has a `path`. A space at either end
+ * stays, because it separates the text from the words around the caret.
  */
 export function parseMarkdownBlocks(text) {
-  return parseBlocks(normalizeSource(text), {
+  const blocks = parseBlocks(normalizeSource(text), {
     resolveReference: () => null,
     splitsLines: true,
   });
+  if (text.startsWith(' ') && blocks[0]?.type === 'paragraph') {
+    blocks[0].content.text = ` ${blocks[0].content.text}`;
+  }
+  if (text.endsWith(' ') && blocks.at(-1)?.type === 'paragraph') {
+    blocks.at(-1).content.text += ' ';
+  }
+  return blocks;
 }
 
 /** Returns the Markdown of copied blocks. */

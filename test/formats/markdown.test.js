@@ -224,3 +224,11 @@ describe('paste and copy', () => {
     expect(serializeMarkdownBlocks(blocks)).toBe('lab.pdf\n\n1. one');
   });
 });
+
+test('pasted lines keep the spaces that separate them from the text around the caret', () => {
+  const blocks = parseMarkdownBlocks(' and oats\nfigs and ');
+  expect(blocks.map(block => block.content.text)).toEqual([
+    ' and oats',
+    'figs and ',
+  ]);
+});
