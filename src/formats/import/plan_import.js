@@ -1,10 +1,13 @@
 import {groupItems} from '../../utils/collections';
 import {MAX_TEXT_BYTES} from '../../utils/limits';
+import {yieldToScreen} from '../../utils/scheduling';
 import {collectEntries} from './collect_entries';
 import {throwIfAborted} from './import_error';
 import {getImportDirectory, isSystemPath} from './paths';
 import {createReferenceIndex} from './reference_index';
 import {detectSource} from './sources';
+
+const ENTRIES_PER_BATCH = 500;
 
 // Shallow paths come first, so that a bare name resolves to the topmost file.
 function sortEntries(entries) {
@@ -21,16 +24,21 @@ function sortEntries(entries) {
 async function addCollection(plan, entries, signal) {
   const source = detectSource(entries.map(entry => entry.path));
   const entriesByPath = new Map(entries.map(entry => [entry.path, entry]));
-  const collection = {source};
-  const targets = [];
-  for (const entry of sortEntries(entries)) {
+  const {addTarget, findTarget} = createReferenceIndex();
+  const collection = {source, findTarget};
+  const assetEntries = [];
+  for (const [index, entry] of sortEntries(entries).entries()) {
+    if ((index + 1) % ENTRIES_PER_BATCH === 0) {
+      await yieldToScreen();
+    }
     throwIfAborted(signal);
     const {path, sizeBytes} = entry;
     if (isSystemPath(path) || source.isMetadata(path)) {
       continue;
     }
     if (!source.isNote(path)) {
-      targets.push({entry});
+      addTarget({entry});
+      assetEntries.push(entry);
       plan.attachmentEntries.push({
         entry,
         skippedItem: {
@@ -53,15 +61,11 @@ async function addCollection(plan, entries, signal) {
         collection,
       };
       plan.notes.push(note);
-      targets.push({entry, note});
+      addTarget({entry, note});
     }
   }
-  let findTarget;
-  // Built on first use: many imports have no reference to resolve.
-  collection.findTarget = (reference, sourcePath) =>
-    (findTarget ??= createReferenceIndex(targets))(reference, sourcePath);
   collection.assetsByPrefix = groupItems(
-    targets.filter(target => !target.note).map(target => target.entry),
+    assetEntries,
     ({path}) => /^.*?\.text(?:bundle|pack)\/assets\//i.exec(path)?.[0],
   );
 }

@@ -23,14 +23,15 @@ function listSpellings({href, isWiki}) {
 }
 
 /**
- * Indexes the targets of one collection, each {entry, note?}. Returns
- * findTarget(reference, sourcePath), which resolves by path, then by name.
+ * The index of one collection. `addTarget` takes {entry, note?}, and
+ * `findTarget(reference, sourcePath)` resolves by path, then by name.
  */
-export function createReferenceIndex(targets) {
+export function createReferenceIndex() {
   const targetsByPath = new Map();
   const targetsByKey = new Map();
   const targetsByName = new Map();
-  for (const target of targets) {
+
+  function addTarget(target) {
     const {entry, note} = target;
     const key = getKey(entry.path);
     targetsByPath.set(entry.path, target);
@@ -70,12 +71,14 @@ export function createReferenceIndex(targets) {
     );
   }
 
-  return function findTarget(reference, sourcePath) {
+  function findTarget(reference, sourcePath) {
     const spellings = [...new Set(listSpellings(reference))].filter(Boolean);
     const targetsInOrder = [
       ...spellings.map(spelling => findByPath(spelling, sourcePath)),
       ...spellings.map(spelling => findByName(spelling, reference)),
     ];
     return targetsInOrder.find(Boolean) ?? null;
-  };
+  }
+
+  return {addTarget, findTarget};
 }
