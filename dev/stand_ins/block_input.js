@@ -18,6 +18,7 @@ export function BlockInput({
   ref,
   text,
   revision,
+  isFocused,
   children,
   style,
   cursorColor,
@@ -84,7 +85,7 @@ export function BlockInput({
         ref={inputRef}
         multiline
         value={text}
-        dataSet={{blockInput: true, revision}}
+        dataSet={{blockInput: true, revision, isFocused}}
         {...props}
         onKeyPress={handleKeyPress}
         onBlur={handleBlur}

@@ -1,6 +1,14 @@
 import {createKeyCommandRegistry} from '../../src/utils/key_command_registry';
 
-const SHORTCUT_NAMES = {k: 'search', n: 'newDocument'};
+const SHORTCUT_NAMES = {
+  k: 'search',
+  n: 'newDocument',
+  z: 'undo',
+  y: 'redo',
+  b: 'bold',
+  i: 'italic',
+};
+const SHIFTED_SHORTCUT_NAMES = {z: 'redo'};
 const PLAIN_KEY_NAMES = {
   ArrowUp: 'arrowUp',
   ArrowDown: 'arrowDown',
@@ -10,20 +18,24 @@ const PLAIN_KEY_NAMES = {
 };
 
 function getCommandName(event) {
-  if (event.shiftKey || event.altKey || event.isComposing) {
+  if (event.altKey || event.isComposing) {
     return undefined;
   }
-  const names =
-    event.metaKey || event.ctrlKey ? SHORTCUT_NAMES : PLAIN_KEY_NAMES;
-  return names[event.key];
+  if (event.metaKey || event.ctrlKey) {
+    const names = event.shiftKey ? SHIFTED_SHORTCUT_NAMES : SHORTCUT_NAMES;
+    return names[event.key.toLowerCase()];
+  }
+  return event.shiftKey ? undefined : PLAIN_KEY_NAMES[event.key];
 }
 
 /** Replaces modules/key-commands with a listener on the browser window. */
 export function createKeyCommands() {
   let capturedNames = [];
-  const {addHandler, dispatchCommand} = createKeyCommandRegistry(names => {
-    capturedNames = names;
-  });
+  const {addHandler, addBarrier, dispatchCommand} = createKeyCommandRegistry(
+    names => {
+      capturedNames = names;
+    },
+  );
   window.addEventListener(
     'keydown',
     event => {
@@ -36,5 +48,5 @@ export function createKeyCommands() {
     },
     {capture: true},
   );
-  return {addHandler};
+  return {addHandler, addBarrier};
 }

@@ -1,5 +1,25 @@
-import {useImperativeHandle, useLayoutEffect, useRef} from 'react';
-import {Text, TextInput} from 'react-native';
+import {useImperativeHandle, useLayoutEffect, useRef, useState} from 'react';
+import {Platform, Text, TextInput} from 'react-native';
+
+// Beyond Latin, Greek, Cyrillic and punctuation, the system substitutes a font.
+const SUBSTITUTED_CHARACTER = /[\u0530-\u1DFF\u2100-\uFFFF]/;
+
+/**
+ * iOS ignores a change of style alone in text that has a substituted font, such
+ * as an emoji or kanji (`_textOf:equals:` in RCTTextInputComponentView). Returns
+ * a key that remounts such an input, though never while `isFocused`.
+ */
+function useRestyleKey({text, style, hasInlineStyles, isFocused}) {
+  const latestKey =
+    Platform.OS === 'ios' && SUBSTITUTED_CHARACTER.test(text)
+      ? JSON.stringify([style, hasInlineStyles && text])
+      : '';
+  const [key, setKey] = useState(latestKey);
+  if (!isFocused && key !== latestKey) {
+    setKey(latestKey);
+  }
+  return key;
+}
 
 /**
  * A multiline input that shows `text` through its styled `children`. Passing
@@ -9,10 +29,30 @@ import {Text, TextInput} from 'react-native';
  * render. An edit that was rejected, or that left `text` as it was (Enter on an
  * empty line), would therefore stay on screen; a new `revision` discards it.
  */
-export function BlockInput({ref, text, revision, children, ...props}) {
+export function BlockInput({
+  ref,
+  text,
+  revision,
+  isFocused,
+  children,
+  ...props
+}) {
   const inputRef = useRef(null);
   const appliedRevision = useRef(revision);
-  useImperativeHandle(ref, () => inputRef.current, []);
+  const restyleKey = useRestyleKey({
+    text,
+    style: props.style,
+    hasInlineStyles: typeof children !== 'string',
+    isFocused,
+  });
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus: () => inputRef.current.focus(),
+      setSelection: (start, end) => inputRef.current.setSelection(start, end),
+    }),
+    [],
+  );
 
   // Empty children carry no attribute that could differ.
   useLayoutEffect(() => {
@@ -27,7 +67,10 @@ export function BlockInput({ref, text, revision, children, ...props}) {
 
   return (
     <TextInput
+      key={restyleKey}
       ref={inputRef}
+      // On Android, focus() shows no keyboard for a view of the same commit.
+      autoFocus={isFocused}
       multiline
       scrollEnabled={false}
       submitBehavior="newline"

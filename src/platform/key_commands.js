@@ -4,9 +4,9 @@ import {createKeyCommandRegistry} from '../utils/key_command_registry';
 /** Creates the hardware keyboard service over modules/key-commands. */
 export function createKeyCommands() {
   const nativeModule = requireNativeModule('KeyCommands');
-  const {addHandler, dispatchCommand} = createKeyCommandRegistry(names =>
-    nativeModule.setCapturedNames(names),
+  const {addHandler, addBarrier, dispatchCommand} = createKeyCommandRegistry(
+    names => nativeModule.setCapturedNames(names),
   );
   nativeModule.addListener('onKeyCommand', ({name}) => dispatchCommand(name));
-  return {addHandler};
+  return {addHandler, addBarrier};
 }

@@ -6,21 +6,31 @@
 export function createKeyCommandRegistry(onCapturedNamesChange) {
   let bindings = [];
 
+  const getActiveBindings = () =>
+    bindings.slice(bindings.findLastIndex(({isBarrier}) => isBarrier) + 1);
+
   function setBindings(nextBindings) {
     bindings = nextBindings;
-    onCapturedNamesChange([...new Set(bindings.map(({name}) => name))]);
+    const names = getActiveBindings().map(({name}) => name);
+    onCapturedNamesChange([...new Set(names)]);
+  }
+
+  function addBinding(binding) {
+    setBindings([...bindings, binding]);
+    return () => setBindings(bindings.filter(other => other !== binding));
   }
 
   return {
     /** Returns a function that removes the handler. */
-    addHandler(name, handler) {
-      const binding = {name, handler};
-      setBindings([...bindings, binding]);
-      return () => setBindings(bindings.filter(other => other !== binding));
-    },
+    addHandler: (name, handler) => addBinding({name, handler}),
+
+    /** Suspends every earlier handler. Returns a function that resumes them. */
+    addBarrier: () => addBinding({isBarrier: true}),
 
     dispatchCommand(name) {
-      bindings.findLast(binding => binding.name === name)?.handler();
+      getActiveBindings()
+        .findLast(binding => binding.name === name)
+        ?.handler();
     },
   };
 }

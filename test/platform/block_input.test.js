@@ -1,9 +1,9 @@
 import {render, screen} from '@testing-library/react-native';
-import {createRef} from 'react';
+import {Platform, Text, TextInput} from 'react-native';
 import {BlockInput} from '../../src/platform/block_input';
 
-const createInput = (text, revision, ref) => (
-  <BlockInput ref={ref} aria-label="Text" text={text} revision={revision}>
+const createInput = (text, revision) => (
+  <BlockInput aria-label="Text" text={text} revision={revision}>
     {text}
   </BlockInput>
 );
@@ -27,11 +27,32 @@ test('a new revision makes equal text differ, so that the native view takes it',
 });
 
 test('empty text is cleared by command for a new revision only', () => {
-  const ref = createRef();
-  render(createInput('a', 0, ref));
-  screen.rerender(createInput('', 0, ref));
-  expect(ref.current.clear).not.toHaveBeenCalled();
+  render(createInput('a', 0));
+  const {clear} = screen.UNSAFE_getByType(TextInput).instance;
+  screen.rerender(createInput('', 0));
+  expect(clear).not.toHaveBeenCalled();
 
-  screen.rerender(createInput('', 1, ref));
-  expect(ref.current.clear).toHaveBeenCalledTimes(1);
+  screen.rerender(createInput('', 1));
+  expect(clear).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  ['🥑 Avocado', false, Platform.OS === 'ios'],
+  ['抹茶', false, Platform.OS === 'ios'],
+  ['抹茶', true, false],
+  ['Crème — “ёж”', false, false],
+])(
+  'a new style for %s with isFocused %s remounts the input: %s',
+  (text, isFocused, isRemounted) => {
+    const createStyledInput = style => (
+      <BlockInput aria-label="Text" {...{text, isFocused, style}} revision={0}>
+        <Text>{text}</Text>
+      </BlockInput>
+    );
+    render(createStyledInput({textDecorationLine: 'none'}));
+    const input = screen.getByLabelText('Text');
+    screen.rerender(createStyledInput({textDecorationLine: 'line-through'}));
+
+    expect(screen.getByLabelText('Text') !== input).toBe(isRemounted);
+  },
+);

@@ -46,3 +46,13 @@ test('ignores a key that arrives after its handler was removed', () => {
   pressKey('search');
   expect(handler).not.toHaveBeenCalled();
 });
+
+test('a barrier releases the earlier keys until it is removed', () => {
+  const {keyCommands, getCapturedNames} = createService();
+  keyCommands.addHandler('undo', jest.fn());
+  const removeBarrier = keyCommands.addBarrier();
+  keyCommands.addHandler('escape', jest.fn());
+  expect(getCapturedNames()).toEqual(['escape']);
+  removeBarrier();
+  expect(getCapturedNames()).toEqual(['undo', 'escape']);
+});

@@ -1,3 +1,6 @@
+const FRAME_MS = 16;
+const SETTLING_FRAME_COUNT = 8;
+
 /**
  * A model of React Native's text input, after its iOS and Android sources. Events
  * and updates cross between the threads late, and an update is dropped when the
@@ -6,6 +9,8 @@
 export class NativeInputModel {
   eventCount = 0;
   seenEventCount = 0;
+  renderedEventCount = 0;
+  isRendering = false;
   events = [];
   updates = [];
 
@@ -16,6 +21,7 @@ export class NativeInputModel {
       text: controller.text,
       caret: controller.view.selection.end,
     });
+    this.drainQueues();
   }
 
   reportChange() {
@@ -33,11 +39,24 @@ export class NativeInputModel {
     this.reportChange();
   }
 
+  /** A soft keyboard's Backspace, which reports its key before its change. */
+  pressBackspace() {
+    this.events.push({key: 'Backspace'});
+    if (this.caret > 0) {
+      this.text =
+        this.text.slice(0, this.caret - 1) + this.text.slice(this.caret);
+      this.caret -= 1;
+      this.reportChange();
+    }
+  }
+
   deliverEvent() {
-    const {text, eventCount, caret} = this.events.shift() ?? {};
+    const {text, eventCount, caret, key} = this.events.shift() ?? {};
     if (text !== undefined) {
       this.seenEventCount = eventCount;
       this.controller.handleChangeText(text);
+    } else if (key) {
+      this.controller.handleKeyPress({nativeEvent: {key}});
     } else if (caret !== undefined) {
       this.controller.handleSelectionChange({
         nativeEvent: {selection: {start: caret, end: caret}},
@@ -45,50 +64,42 @@ export class NativeInputModel {
     }
   }
 
-  render() {
-    const {controller} = this;
-    const selection = controller.handleRender(controller.blockId);
-    this.updates.push({
-      text: controller.text,
-      selection,
-      eventCount: this.seenEventCount,
-    });
+  focus() {}
+
+  setSelection(start, end) {
+    const command = {caret: end, eventCount: this.renderedEventCount};
+    // Android runs the commands of a commit before it mounts that commit.
+    const isReordered = this.isAndroid && this.isRendering;
+    this.updates.splice(this.updates.length - Number(isReordered), 0, command);
   }
 
+  render() {
+    const {controller} = this;
+    this.renderedEventCount = this.seenEventCount;
+    this.updates.push({text: controller.text, eventCount: this.seenEventCount});
+    this.isRendering = true;
+    controller.handleRender(controller.blockId, this);
+    this.isRendering = false;
+  }
+
+  /** New text keeps the caret's distance from the end. Only Android reports the caret, and neither reports the text. */
   applyUpdate() {
     const update = this.updates.shift();
     if (update?.eventCount !== this.eventCount) {
       return;
     }
-    if (this.isAndroid) {
-      this.applyOnAndroid(update);
-    } else {
-      const distanceFromEnd = this.text.length - this.caret;
-      this.text = update.text;
-      this.caret =
-        update.selection?.end ??
-        Math.max(0, this.text.length - distanceFromEnd);
+    const {text = this.text} = update;
+    const requestedCaret =
+      update.caret ?? text.length - (this.text.length - this.caret);
+    const caret = Math.min(Math.max(0, requestedCaret), text.length);
+    if (this.isAndroid && caret !== this.caret) {
+      this.events.push({caret});
     }
+    Object.assign(this, {text, caret});
   }
 
-  /** The selection applies first. The text then moves it proportionally, and is reported as a change. */
-  applyOnAndroid({text, selection}) {
-    if (selection) {
-      this.caret = Math.min(selection.end, this.text.length);
-      this.events.push({caret: this.caret});
-    }
-    if (text !== this.text) {
-      this.caret =
-        this.text === ''
-          ? text.length
-          : Math.floor((this.caret * text.length) / this.text.length);
-      this.text = text;
-      this.reportChange();
-    }
-  }
-
-  /** Runs both threads until nothing is under way. */
-  settle() {
+  /** Runs both threads until their queues are empty, without advancing the clock. */
+  drainQueues() {
     do {
       while (this.events.length > 0) {
         this.deliverEvent();
@@ -98,5 +109,13 @@ export class NativeInputModel {
         this.applyUpdate();
       }
     } while (this.events.length > 0);
+  }
+
+  /** Also runs the controller's short timers, which need Jest's fake clock. */
+  settle() {
+    for (let frame = 0; frame < SETTLING_FRAME_COUNT; frame += 1) {
+      this.drainQueues();
+      jest.advanceTimersByTime(FRAME_MS);
+    }
   }
 }

@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react';
+import {toggleStyle} from '../../editor/format_commands';
 import {moveCaretAcrossBlocks} from '../../editor/text_commands';
 import {useKeyCommand} from '../hooks/use_key_command';
 import {useComputed} from './use_computed';
@@ -17,11 +18,18 @@ function getCaretPosition({view, enterHandler}) {
   };
 }
 
-/** Lets a hardware keyboard's arrows leave the focused input at its edges. */
-export const CaretKeys = observer(function CaretKeys({session, isSingleLine}) {
+/** The hardware keys of the focused input: styles, and arrows and Backspace at its edges. */
+export const CaretKeys = observer(function CaretKeys({
+  session,
+  isSingleLine,
+  onBackspace,
+}) {
   const {isCaret, isAtStart, isAtEnd} = useComputed(getCaretPosition, session);
   const moveCaret = (direction, keepsColumn) => () =>
     session.runCommand(moveCaretAcrossBlocks, direction, keepsColumn);
+  useKeyCommand('bold', () => session.runCommand(toggleStyle, 'bold'));
+  useKeyCommand('italic', () => session.runCommand(toggleStyle, 'italic'));
+  useKeyCommand('backspace', onBackspace, isAtStart);
   useKeyCommand('arrowLeft', moveCaret(-1, false), isAtStart);
   useKeyCommand('arrowRight', moveCaret(1, false), isAtEnd);
   useKeyCommand(

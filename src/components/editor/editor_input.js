@@ -35,13 +35,7 @@ export const EditorInput = observer(function EditorInput({
   // A caret request or a rejected edit notifies the block without changing it.
   view.getBlock(block.id);
 
-  useLayoutEffect(() => {
-    const selection = controller.handleRender(block.id);
-    if (selection) {
-      inputRef.current.focus();
-      inputRef.current.setSelection(selection.start, selection.end);
-    }
-  });
+  useLayoutEffect(() => controller.handleRender(block.id, inputRef.current));
 
   useEffect(() => () => controller.stop(), [controller]);
 
@@ -70,6 +64,7 @@ export const EditorInput = observer(function EditorInput({
         ref={inputRef}
         text={block.content.text}
         revision={controller.revision}
+        isFocused={isFocused}
         style={[textStyle, styles.input]}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
@@ -89,7 +84,13 @@ export const EditorInput = observer(function EditorInput({
         {...props}>
         {children}
       </BlockInput>
-      {isFocused && <CaretKeys session={session} isSingleLine={isSingleLine} />}
+      {isFocused && (
+        <CaretKeys
+          session={session}
+          isSingleLine={isSingleLine}
+          onBackspace={controller.handleBackspace}
+        />
+      )}
     </>
   );
 });

@@ -8,6 +8,7 @@ import {DrawingCanvas} from '../../components/drawing/drawing_canvas';
 import {DrawingToolbar} from '../../components/drawing/drawing_toolbar';
 import {PEN_COLORS} from '../../components/drawing/palette';
 import {useDrawingExport} from '../../components/drawing/use_drawing_export';
+import {useKeyCommand} from '../../components/hooks/use_key_command';
 import {useSafeAction} from '../../components/hooks/use_safe_action';
 import {useStore} from '../../components/hooks/use_store';
 import {Screen} from '../../components/layout/screen';
@@ -48,6 +49,11 @@ export function DrawingScreen({route}) {
     movement => setHistory(current => applyEraser(current, movement)),
     [],
   );
+
+  const undoStep = () => setHistory(undoDrawing);
+  const redoStep = () => setHistory(redoDrawing);
+  useKeyCommand('undo', undoStep, !isSaving);
+  useKeyCommand('redo', redoStep, !isSaving);
 
   function selectColor(value) {
     setColor(value);
@@ -96,8 +102,8 @@ export function DrawingScreen({route}) {
           color={color}
           onSelectTool={setTool}
           onSelectColor={selectColor}
-          onUndo={undoStack.length > 0 ? () => setHistory(undoDrawing) : null}
-          onRedo={redoStack.length > 0 ? () => setHistory(redoDrawing) : null}
+          onUndo={undoStack.length > 0 ? undoStep : null}
+          onRedo={redoStack.length > 0 ? redoStep : null}
         />
       </View>
     </Screen>

@@ -5,8 +5,9 @@ import {resolveInputEdit} from '../../editor/input_edits';
 const NATIVE_UPDATE_TIMEOUT_MS = 500;
 // Android reports Backspace for autocorrect too, just before or after its change.
 const AUTOCORRECT_WINDOW_MS = 30;
-// Android applies a selection before the text that it belongs to, so it is sent again afterwards.
-const CARET_UPDATE_TIMEOUT_MS = 200;
+// Android runs a view command before the text of the same commit, so a selection waits for its text.
+const SELECTION_DELAY_MS = 50;
+const SELECTION_UPDATE_TIMEOUT_MS = 200;
 // A tap on another input reports blur before focus.
 const BLUR_DELAY_MS = 50;
 
@@ -17,6 +18,7 @@ export class InputController {
   changedAt = -Infinity;
   /** The native caret of the last change, when the document's caret went elsewhere. */
   discardedCaret = null;
+  isMounted = false;
   isNativeCaretUnknown = false;
   timers = {};
 
@@ -58,8 +60,10 @@ export class InputController {
     Object.values(this.timers).forEach(clearTimeout);
   }
 
-  /** Call after each commit. Returns the selection that the input must take, or null. */
-  handleRender(blockId) {
+  /** Call after each commit. `input` has focus() and setSelection(start, end). */
+  handleRender(blockId, input) {
+    const isTextInTransit = this.isStale || !this.isMounted;
+    this.isMounted = true;
     this.renderedId = blockId;
     clearTimeout(this.timers.update);
     if (this.isStale) {
@@ -69,14 +73,41 @@ export class InputController {
       this.startTimer('update', confirmUpdate, NATIVE_UPDATE_TIMEOUT_MS);
     }
     if (!this.hasCaret || !this.view.isCaretPending) {
-      return null;
+      return;
     }
     this.view.isCaretPending = false;
     this.selection = this.view.selection;
     if (!this.isStale) {
       this.reported.caret = this.selection.end;
     }
-    return this.selection;
+    input.focus();
+    if (this.isAndroid && isTextInTransit) {
+      this.deferSelection(input);
+    } else {
+      this.sendSelection(input);
+    }
+  }
+
+  sendSelection(input) {
+    clearTimeout(this.timers.selection);
+    if (this.hasCaret) {
+      input.setSelection(this.view.selection.start, this.view.selection.end);
+    }
+  }
+
+  /** Until the selection arrives, the native caret keeps its distance from the end of the text. */
+  deferSelection(input) {
+    this.isNativeCaretUnknown = true;
+    this.startTimer(
+      'selection',
+      () => this.sendSelection(input),
+      SELECTION_DELAY_MS,
+    );
+    this.startTimer(
+      'selectionUpdate',
+      () => (this.isNativeCaretUnknown = false),
+      SELECTION_UPDATE_TIMEOUT_MS,
+    );
   }
 
   get isStale() {
@@ -101,8 +132,6 @@ export class InputController {
     this.reported = {text, caret: edit.nativeCaret};
     if (edit.selection) {
       this.applyEdit(edit);
-    } else if (isStale && this.isAndroid && this.hasCaret) {
-      this.distrustNativeCaret();
     }
     const isRewritten = this.text !== text;
     this.discardedCaret = isRewritten ? edit.nativeCaret : null;
@@ -110,7 +139,6 @@ export class InputController {
       this.revision += 1;
       view.notifyRow(this.blockId);
     }
-
     if (view.hasFocus && (isRewritten || this.isNativeCaretUnknown)) {
       view.requestCaret(view.selection);
     }
@@ -126,16 +154,6 @@ export class InputController {
       selection.start === selection.end;
     this.session.insertText(isMisplaced ? view.selection : selection, text);
     this.selection = this.hasCaret ? view.selection : this.selection;
-  }
-
-  /** Android reports a rendered text as a change once it has applied it. */
-  distrustNativeCaret() {
-    this.isNativeCaretUnknown = true;
-    this.startTimer(
-      'caret',
-      () => (this.isNativeCaretUnknown = false),
-      CARET_UPDATE_TIMEOUT_MS,
-    );
   }
 
   handleSelectionChange = ({nativeEvent: {selection}}) => {
@@ -167,7 +185,13 @@ export class InputController {
   }
 
   handleKeyPress = ({nativeEvent: {key}}) => {
-    if (key !== 'Backspace' || !this.isCaretAtStart()) {
+    if (key === 'Backspace') {
+      this.handleBackspace();
+    }
+  };
+
+  handleBackspace = () => {
+    if (!this.isCaretAtStart()) {
       return;
     }
     const join = () =>

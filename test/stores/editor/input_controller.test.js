@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {toggleStyle} from '../../../src/editor/format_commands';
 import {InputController} from '../../../src/stores/editor/input_controller';
 import {
   getShownLines,
@@ -128,13 +129,48 @@ test('a key typed before a join is shown lands at the caret', () => {
   expect(getShownLines(session)).toEqual(['one-|two']);
 });
 
-test('on Android, the caret reaches the seam of a join', () => {
-  const {session, controller} = openInput(['longer', '|to'], {isAndroid: true});
-  const input = new NativeInputModel(controller, {isAndroid: true});
-  controller.handleKeyPress(BACKSPACE);
-  jest.advanceTimersByTime(50);
-  input.settle();
-  expect([getShownLines(session), input.caret]).toEqual([['longer|to'], 6]);
+describe.each([
+  ['iOS', false],
+  ['Android', true],
+])('the native caret on %s', (name, isAndroid) => {
+  function openNativeInput(lines) {
+    const {session, controller} = openInput(lines, {isAndroid});
+    return {session, input: new NativeInputModel(controller, {isAndroid})};
+  }
+
+  test('reaches the seam of a join', () => {
+    const {input} = openNativeInput(['longer', '|to']);
+    input.pressBackspace();
+    input.settle();
+    expect([input.text, input.caret]).toEqual(['longerto', 6]);
+  });
+
+  test('deletes before the seam when Backspace is held through a join', () => {
+    const {session, input} = openNativeInput(['longer', '|to']);
+    input.pressBackspace();
+    input.drainQueues();
+    jest.advanceTimersByTime(40);
+    input.drainQueues();
+    input.pressBackspace();
+    input.settle();
+    expect(getShownLines(session)).toEqual(['longe|to']);
+  });
+
+  test('lands between the markers that Bold inserts', () => {
+    const {session, input} = openNativeInput(['go |']);
+    session.runCommand(toggleStyle, 'bold');
+    input.settle();
+    expect([input.text, input.caret]).toEqual(['go ****', 5]);
+  });
+
+  test('does not misplace a key typed right after Bold', () => {
+    const {session, input} = openNativeInput(['go |']);
+    session.runCommand(toggleStyle, 'bold');
+    input.drainQueues();
+    input.typeKey('a');
+    input.settle();
+    expect(getShownLines(session)).toEqual(['go **a|**']);
+  });
 });
 
 test('the input keeps its row key through Enter and Backspace', () => {
