@@ -130,7 +130,8 @@ export async function purgeDocuments(transaction, ids, options) {
  */
 export async function discardUntouchedDocuments(transaction, id = null) {
   const rows = await transaction.getAll(
-    'SELECT id FROM documents WHERE version = 0 AND isExample = 0 AND id = coalesce(?, id)',
+    `SELECT id FROM documents WHERE version = 0 AND isExample = 0 AND id = coalesce(?, id)
+     AND id NOT IN (SELECT documentId FROM composerDrafts)`,
     [id],
   );
   return rows.length > 0

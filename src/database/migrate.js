@@ -6,6 +6,7 @@ import linkIndex from './migrations/005_link_index';
 import searchIndex from './migrations/006_search_index';
 import attachmentOrphans from './migrations/007_attachment_orphans';
 import purgedTitles from './migrations/008_purged_titles';
+import composerDrafts from './migrations/009_composer_drafts';
 
 const MIGRATIONS = [
   records,
@@ -16,6 +17,7 @@ const MIGRATIONS = [
   searchIndex,
   attachmentOrphans,
   purgedTitles,
+  composerDrafts,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -29,9 +29,7 @@ test('acceptance 4: tapping the status of a manual link moves it to the Seen tab
   await pressButton('To See');
 
   await pressControl('tab', 'To See');
-  expect(
-    screen.queryByText('https://example.net/shelves'),
-  ).not.toBeOnTheScreen();
+  expect(screen.queryByText('example.net/shelves')).not.toBeOnTheScreen();
   await pressControl('tab', 'Seen');
-  expect(screen.getByText('https://example.net/shelves')).toBeOnTheScreen();
+  expect(screen.getByText('example.net/shelves')).toBeOnTheScreen();
 });

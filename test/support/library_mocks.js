@@ -16,3 +16,6 @@ require('react-native-reanimated').setUpTests();
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+
+// jest-expo's ImageLoader mock takes a callback, where React Native expects a promise.
+require('react-native').Image.getSize = (uri, onSuccess) => onSuccess(320, 240);
