@@ -11,6 +11,7 @@ import {getRecords} from './records';
 import {updateSearchIndex} from './search_index';
 import {JSON_LIST, VISIBLE_DOCUMENT} from './sql';
 
+const BLOCK_TEXT = "lower(coalesce(searchText, content ->> 'text'))";
 const GLOB_SEPARATOR = '[^a-z0-9\u0080-\u{10ffff}]';
 
 const TITLE_MATCHES = 'SELECT rowid FROM titleSearch WHERE titleSearch MATCH ?';
@@ -56,21 +57,20 @@ export async function searchDocuments(database, query, {limit}) {
 
 // Returns, for each document, its first block with the most terms.
 async function findMatchingBlocks(reader, documentIds, terms) {
-  const termCount = terms
-    .map(
-      () => "(' ' || lower(coalesce(searchText, content ->> 'text')) GLOB ?)",
-    )
-    .join(' + ');
+  // instr rules out most blocks, for which GLOB is several times slower.
+  const matchesTerm = `iif(instr(${BLOCK_TEXT}, ?), ' ' || ${BLOCK_TEXT} GLOB ?, 0)`;
   const rows = await reader.getAll(
     `SELECT (
        SELECT id FROM (
-         SELECT id, sortKey, ${termCount} AS termCount FROM blocks WHERE documentId = documents.id
+         SELECT id, sortKey, ${terms.map(() => matchesTerm).join(' + ')} AS termCount
+         FROM blocks WHERE documentId = documents.id
        ) WHERE termCount > 0 ORDER BY termCount DESC, sortKey LIMIT 1
      ) AS blockId FROM documents WHERE id IN ${JSON_LIST}`,
     [
-      ...terms.map(
-        tokens => `*${GLOB_SEPARATOR}${tokens.join(GLOB_SEPARATOR)}*`,
-      ),
+      ...terms.flatMap(tokens => [
+        tokens[0],
+        `*${GLOB_SEPARATOR}${tokens.join(GLOB_SEPARATOR)}*`,
+      ]),
       JSON.stringify(documentIds),
     ],
   );
