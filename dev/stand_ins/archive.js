@@ -50,6 +50,9 @@ export function createArchive(files, {readBytes, writeBytes}) {
       const entries = inflateArchive(await readBytes(source), {
         filter: ({name}) => isEntryIncluded(name, includedPaths),
       });
+      if (includedPaths && Object.keys(entries).length === 0) {
+        throw createZipError('ERR_INVALID_ARGS', 'No entry is included');
+      }
       await files.makeDirectory(directory);
       for (const [entryPath, bytes] of Object.entries(entries)) {
         throwIfAborted(signal);

@@ -35,21 +35,18 @@ export function getExceededArchiveLimit(entries) {
   return sizeBytes > MAX_ARCHIVE_BYTES ? 'tooLarge' : null;
 }
 
-function assertExtractable(entries, includedPaths) {
+function assertExtractable(entries, includedEntries) {
   const unsafeEntry = entries.find(({path}) => UNSAFE_PATH_PATTERN.test(path));
   if (unsafeEntry) {
     throw new ArchiveError('unsafePath', unsafeEntry.path);
   }
-  const included = entries.filter(({path}) =>
-    isEntryIncluded(path, includedPaths),
-  );
-  const encryptedEntry = included.find(entry => entry.isEncrypted);
+  const encryptedEntry = includedEntries.find(entry => entry.isEncrypted);
   if (encryptedEntry) {
     throw new ArchiveError('encrypted', encryptedEntry.path);
   }
-  const reason = getExceededArchiveLimit(included);
+  const reason = getExceededArchiveLimit(includedEntries);
   if (reason) {
-    throw new ArchiveError(reason, `${included.length} entries`);
+    throw new ArchiveError(reason, `${includedEntries.length} entries`);
   }
 }
 
@@ -63,11 +60,18 @@ export async function extractArchive(
   directory,
   {signal, includedPaths} = {},
 ) {
-  const entries = await archive
-    .listEntries(source)
-    .catch(rethrowAsArchiveError);
-  assertExtractable(entries, includedPaths);
-  await archive
-    .unzip(source, directory, {signal, includedPaths})
-    .catch(rethrowAsArchiveError);
+  // The code varies: iOS reports a file that is no ZIP archive as ERR_FILE_NOT_FOUND.
+  const entries = await archive.listEntries(source).catch(error => {
+    throw new ArchiveError('corrupt', error.message);
+  });
+  const includedEntries = entries.filter(({path}) =>
+    isEntryIncluded(path, includedPaths),
+  );
+  assertExtractable(entries, includedEntries);
+  // The library rejects a selection that matches no entry.
+  if (!includedPaths || includedEntries.length > 0) {
+    await archive
+      .unzip(source, directory, {signal, includedPaths})
+      .catch(rethrowAsArchiveError);
+  }
 }

@@ -32,6 +32,16 @@ test('refuses a file that is no ZIP archive', async () => {
   });
 });
 
+// The first is what iOS reports, and the second Android for a very short file.
+test.each(['ERR_FILE_NOT_FOUND', 'ERR_UNZIP'])(
+  'an entry list that fails with %s means a corrupt archive',
+  async code => {
+    const {archive, extract} = prepareArchive('plain text');
+    jest.spyOn(archive, 'listEntries').mockRejectedValue({code});
+    await expect(extract()).rejects.toMatchObject({reason: 'corrupt'});
+  },
+);
+
 test.each(['../a.md', 'notes/../../a.md', '/a.md', '..\\a.md', 'C:\\a.md'])(
   'refuses the entry %s before extracting anything',
   async path => {
