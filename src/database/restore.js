@@ -1,10 +1,7 @@
 // Merges the records of a backup into the library. Nothing here deletes a record.
-import {getAttachmentLocalPath} from '../utils/attachment_paths';
 import {indexById} from '../utils/collections';
 import {TRASH_RETENTION_DAYS} from '../utils/limits';
-import {getLinkId} from './links';
 import {getRecords, saveRecords, selectRecords} from './records';
-import {deriveChildId} from './restored_ids';
 import {JSON_LIST} from './sql';
 
 const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
@@ -40,50 +37,6 @@ export const restoreFolders = (transaction, folders) =>
 export const restoreManualLinks = (transaction, links) =>
   saveNewerRecords(transaction, 'link', links);
 
-/** Returns `bundle` with the ids and file paths that it has on this device. */
-export function remapBundle(
-  {document, blocks, attachments, links},
-  replacementIds,
-) {
-  const documentId = replacementIds.get(document.id) ?? document.id;
-  const mapChildId = id =>
-    documentId === document.id ? id : deriveChildId(documentId, id);
-  const mapContent = ({attachmentId, targetId, ...content}) => ({
-    ...content,
-    ...(attachmentId && {attachmentId: mapChildId(attachmentId)}),
-    ...(targetId && {targetId: replacementIds.get(targetId) ?? targetId}),
-    ...(content.conflictOf && {
-      conflictOf:
-        content.conflictOf === document.id
-          ? documentId
-          : mapChildId(content.conflictOf),
-    }),
-  });
-  return {
-    document: {...document, id: documentId, importId: null},
-    blocks: blocks.map(block => ({
-      ...block,
-      id: mapChildId(block.id),
-      documentId,
-      content: mapContent(block.content),
-    })),
-    attachments: attachments.map(attachment => {
-      const id = mapChildId(attachment.id);
-      return {
-        ...attachment,
-        id,
-        documentId,
-        localPath: getAttachmentLocalPath(id, attachment.fileName),
-      };
-    }),
-    links: links.map(link => ({
-      ...link,
-      id: getLinkId({documentId, url: link.url}),
-      documentId,
-    })),
-  };
-}
-
 // A trashed document whose retention has run out would be purged at the next launch.
 function renewExpiredTrash(document, now) {
   const isExpired =
@@ -92,12 +45,18 @@ function renewExpiredTrash(document, now) {
 }
 
 // Folder, tags, favorite, day and Trash carry no edit time, so the stored ones stay.
-function mergeBundle({document, blocks}, storedDocument, storedBlocks) {
-  const isBackupNewer = document.updatedAt > storedDocument.updatedAt;
+function mergeBundle(
+  {document, blocks},
+  {storedDocument, storedBlocks, backupCreatedAt},
+) {
+  // An imported date can lie in the future, but no edit is later than its backup.
+  const isNewer = ({updatedAt}, stored) =>
+    Math.min(updatedAt, backupCreatedAt) > stored.updatedAt;
+  const isBackupNewer = isNewer(document, storedDocument);
   // A block that a newer stored document lacks was deleted by the writer.
-  const newerBlocks = blocks.filter(({id, updatedAt}) =>
-    storedBlocks.has(id)
-      ? updatedAt > storedBlocks.get(id).updatedAt
+  const newerBlocks = blocks.filter(block =>
+    storedBlocks.has(block.id)
+      ? isNewer(block, storedBlocks.get(block.id))
       : isBackupNewer,
   );
   if (!isBackupNewer && newerBlocks.length === 0) {
@@ -115,6 +74,16 @@ function mergeBundle({document, blocks}, storedDocument, storedBlocks) {
     },
     blocks: newerBlocks,
   };
+}
+
+// Nothing would ever delete the row of an attachment that no block references.
+function filterReferencedAttachments(bundles, blocks) {
+  const referencedIds = new Set(
+    blocks.map(block => block.content.attachmentId),
+  );
+  return bundles
+    .flatMap(bundle => bundle.attachments)
+    .filter(({id}) => referencedIds.has(id));
 }
 
 async function retargetLinks(transaction, replacementIds, restoredIds) {
@@ -144,7 +113,11 @@ async function retargetLinks(transaction, replacementIds, restoredIds) {
  * Merges remapped bundles, outside the free limit. Returns the number of
  * documents by outcome: {addedCount, updatedCount, keptCount}.
  */
-export async function restoreBundles(transaction, bundles, replacementIds) {
+export async function restoreBundles(
+  transaction,
+  bundles,
+  {replacementIds, backupCreatedAt},
+) {
   const storedDocuments = await getStoredRecords(
     transaction,
     'document',
@@ -153,34 +126,36 @@ export async function restoreBundles(transaction, bundles, replacementIds) {
   const storedBlocks = await getStoredRecords(
     transaction,
     'block',
-    bundles.flatMap(({document, blocks}) =>
-      storedDocuments.has(document.id) ? blocks : [],
+    bundles.flatMap(bundle =>
+      storedDocuments.has(bundle.document.id) ? bundle.blocks : [],
     ),
   );
   const merges = bundles.map(bundle => {
-    const {document, blocks} = bundle;
+    const {document} = bundle;
     return storedDocuments.has(document.id)
-      ? mergeBundle(bundle, storedDocuments.get(document.id), storedBlocks)
+      ? mergeBundle(bundle, {
+          storedDocument: storedDocuments.get(document.id),
+          storedBlocks,
+          backupCreatedAt,
+        })
       : {
           outcome: 'addedCount',
           document: renewExpiredTrash(document, transaction.now),
-          blocks,
+          blocks: bundle.blocks,
         };
   });
-  const attachments = bundles.flatMap((bundle, index) =>
-    merges[index].document ? bundle.attachments : [],
-  );
+  const blocks = merges.flatMap(merge => merge.blocks);
+  const attachments = filterReferencedAttachments(bundles, [
+    ...storedBlocks.values(),
+    ...blocks,
+  ]);
 
   await saveRecords(
     transaction,
     'document',
     merges.flatMap(merge => merge.document ?? []),
   );
-  await saveRecords(
-    transaction,
-    'block',
-    merges.flatMap(merge => merge.blocks),
-  );
+  await saveRecords(transaction, 'block', blocks);
   await saveNewerRecords(transaction, 'attachment', attachments);
   await saveNewerRecords(
     transaction,

@@ -2,6 +2,8 @@
 // only under a new id. New ids are derived from the old ones: restoring the same
 // backup twice, or on two devices, then gives one document.
 import {v5 as createNameBasedId} from 'uuid';
+import {getAttachmentLocalPath} from '../utils/attachment_paths';
+import {getLinkId} from './links';
 import {JSON_LIST} from './sql';
 
 const deriveId = (...names) =>
@@ -34,6 +36,46 @@ export async function findReplacementIds(reader, ids) {
   return replacementIds;
 }
 
-/** Returns the id of a block or attachment of the document that returned as `documentId`. */
-export const deriveChildId = (documentId, childId) =>
-  deriveId(documentId, childId);
+/** Returns `bundle` with the ids and file paths that it has on this device. */
+export function remapBundle(
+  {document, blocks, attachments, links},
+  replacementIds,
+) {
+  const documentId = replacementIds.get(document.id) ?? document.id;
+  const mapChildId = id =>
+    documentId === document.id ? id : deriveId(documentId, id);
+  const mapContent = ({attachmentId, targetId, ...content}) => ({
+    ...content,
+    ...(attachmentId && {attachmentId: mapChildId(attachmentId)}),
+    ...(targetId && {targetId: replacementIds.get(targetId) ?? targetId}),
+    ...(content.conflictOf && {
+      conflictOf:
+        content.conflictOf === document.id
+          ? documentId
+          : mapChildId(content.conflictOf),
+    }),
+  });
+  return {
+    document: {...document, id: documentId, importId: null},
+    blocks: blocks.map(block => ({
+      ...block,
+      id: mapChildId(block.id),
+      documentId,
+      content: mapContent(block.content),
+    })),
+    attachments: attachments.map(attachment => {
+      const id = mapChildId(attachment.id);
+      return {
+        ...attachment,
+        id,
+        documentId,
+        localPath: getAttachmentLocalPath(id, attachment.fileName),
+      };
+    }),
+    links: links.map(link => ({
+      ...link,
+      id: getLinkId({documentId, url: link.url}),
+      documentId,
+    })),
+  };
+}

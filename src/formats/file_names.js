@@ -2,12 +2,13 @@ import {getFileExtension} from '../utils/attachment_paths';
 
 // File systems allow 255 bytes. The rest is room for an extension and a counter.
 const MAX_STEM_BYTES = 180;
+// APFS refuses a name with an unassigned code point (Cn).
 const RESERVED_CHARACTER_PATTERN =
-  /[/\\:*?"<>|\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]+/gu;
+  /[/\\:*?"<>|\p{Cc}\p{Cn}\p{Cs}\u202a-\u202e\u2066-\u2069]+/gu;
 const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 
 // Apple's file systems can store a name decomposed, which makes it longer.
-const countStoredBytes = text =>
+export const countStoredBytes = text =>
   new TextEncoder().encode(text.normalize('NFD')).length;
 
 function truncateToBytes(text, maxBytes) {

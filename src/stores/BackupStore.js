@@ -1,6 +1,7 @@
 import {getEnv, getRoot, types} from 'mobx-state-tree';
 import {hasOwnDocuments} from '../database/backup';
 import {i18n} from '../i18n/i18n';
+import {waitForAbort} from '../utils/cancellation';
 import {toDay} from '../utils/dates';
 import {getBackupProfile, restoreProfile} from './backup/profile';
 
@@ -113,8 +114,11 @@ export const BackupStore = types
 
     async function mergeOpenedBackup({includesProfile}) {
       const progress = enterStage('restoring');
-      const {editor, settings} = getRoot(self);
+      const {editor, settings, sync} = getRoot(self);
       const backup = self.openedBackup;
+      // Restored ahead of a pull, text that iCloud has since replaced or deleted
+      // would return on every device, as a conflict copy or a block.
+      await Promise.race([waitForAbort(progress.signal), sync.syncNow()]);
       await editor.flushDrafts();
       const counts =
         await require('../formats/backup/restore_backup').restoreBackup(

@@ -7,3 +7,7 @@ export function throwIfAborted(signal) {
     });
   }
 }
+
+/** Resolves when `signal` is aborted. */
+export const waitForAbort = signal =>
+  new Promise(resolve => signal.addEventListener('abort', resolve));

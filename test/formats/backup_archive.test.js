@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import {saveRecords} from '../../src/database/records';
+import {deleteRecords, saveRecords} from '../../src/database/records';
 import {getAttachmentPath} from '../../src/utils/attachment_paths';
 import {MAX_ARCHIVE_BYTES, MAX_FOLDER_DEPTH} from '../../src/utils/limits';
 import {
@@ -7,6 +7,7 @@ import {
   buildZip,
   createAttachmentBlock,
   createTestBackup,
+  dumpLibrary,
   editZippedJson,
   openTestBackup,
   openTestLibrary,
@@ -125,6 +126,19 @@ describe('writing', () => {
     });
   });
 
+  test('an attachment whose block was deleted is left out', async () => {
+    await addDocument(library, {
+      blocks: [createAttachmentBlock('image', 'a.png')],
+    });
+    const [block] = (await dumpLibrary(library)).block;
+    await library.database.write(transaction =>
+      deleteRecords(transaction, 'block', [block.id]),
+    );
+    expect(Object.keys(await readBackupEntries())).not.toContainEqual(
+      expect.stringMatching(/^attachments\//),
+    );
+  });
+
   test('a backup that a restore would refuse says so', async () => {
     jest
       .spyOn(library.services.archive, 'listEntries')
@@ -213,9 +227,6 @@ describe('opening', () => {
   test.each([
     ['a null title', ({document}) => (document.title = null)],
     ['a path as id', ({document}) => (document.id = '../a')],
-    ['an unknown block type', ({blocks}) => (blocks[0].type = 'constructor')],
-    ['a number as text', ({blocks}) => (blocks[0].content.text = 7)],
-    ['an empty sort key', ({blocks}) => (blocks[0].sortKey = '')],
     ['no block list', bundle => delete bundle.blocks],
   ])(
     'a document with %s is counted as invalid, and the others stay',
@@ -228,6 +239,28 @@ describe('opening', () => {
       );
       const {invalidCount, documentCount, trashedCount} = backup.contents;
       expect([invalidCount, documentCount + trashedCount]).toEqual([1, 1]);
+    },
+  );
+
+  test.each([
+    ['an unknown type', block => (block.type = 'constructor')],
+    ['a number as text', block => (block.content.text = 7)],
+    ['an empty sort key', block => (block.sortKey = '')],
+    ['a sort key that no key can follow', block => (block.sortKey = 'z1')],
+  ])(
+    'a block with %s is counted as invalid, and its document stays',
+    async (description, damageBlock) => {
+      const backup = await openTestBackup(
+        library,
+        editZippedJson(content, FIRST_PAGE, ([{blocks}]) =>
+          damageBlock(blocks[0]),
+        ),
+      );
+      expect(backup.contents).toMatchObject({
+        invalidCount: 1,
+        documentCount: 1,
+        trashedCount: 1,
+      });
     },
   );
 });

@@ -6,6 +6,7 @@ import {
   updateDocuments,
 } from '../../src/database/documents';
 import {addManualLink, listLinks, updateLink} from '../../src/database/links';
+import {deleteRecords} from '../../src/database/records';
 import {getAttachmentPath} from '../../src/utils/attachment_paths';
 import {
   addDocument,
@@ -127,6 +128,47 @@ describe('merging', () => {
 
     await restoreTestBackup(library, await createTestBackup(otherDevice));
     expect(await readTexts(id)).toEqual(['one, there', 'two, here']);
+  });
+
+  test('a time after the backup was made does not outrank a later edit', async () => {
+    const {id} = await addDocument(library, {
+      title: 'Ferns',
+      blocks: ['one'],
+      updatedAt: library.clock.time + 365 * DAY_MS,
+    });
+    const backup = await createTestBackup(library);
+    await replaceText(id, 0, 'one, edited');
+    await restoreTestBackup(library, backup);
+    expect(await readTexts(id)).toEqual(['one, edited']);
+  });
+
+  test('a block whose attachment row is missing gets it back', async () => {
+    const {attachments} = await addDocument(library, {
+      blocks: [createAttachmentBlock('file', 'a.pdf')],
+    });
+    const backup = await createTestBackup(library);
+    await writeLater(transaction =>
+      deleteRecords(transaction, 'attachment', [attachments[0].id]),
+    );
+    await restoreTestBackup(library, backup);
+    expect((await dumpLibrary(library)).attachment).toEqual(attachments);
+  });
+
+  test('the attachment of a block that stays deleted is not added', async () => {
+    const {id, attachments} = await addDocument(library, {
+      blocks: ['one', createAttachmentBlock('file', 'a.pdf')],
+    });
+    const otherDevice = await cloneLibrary();
+    await replaceText(id, 0, 'one, there', otherDevice);
+    const {blocks} = await readDocument(id);
+    library.clock.time += DAY_MS;
+    await writeLater(async transaction => {
+      await editDocument(transaction, id, {deletedBlockIds: [blocks[1].id]});
+      await deleteRecords(transaction, 'attachment', [attachments[0].id]);
+    });
+
+    await restoreTestBackup(library, await createTestBackup(otherDevice));
+    expect((await dumpLibrary(library)).attachment).toEqual([]);
   });
 
   test('a newer link status stays', async () => {

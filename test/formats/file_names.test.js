@@ -11,6 +11,7 @@ test.each([
   ['../../secret', 'secret'],
   ['.hidden. ', 'hidden'],
   ['line\nbreak\0', 'line break'],
+  ['unassigned\uffff\u0378 code points', 'unassigned code points'],
   ['CON', 'CON_'],
   ['счёт 地図 😀', 'счёт 地図 😀'],
   ['Cafe\u0301', 'Café'],

@@ -2,7 +2,11 @@ import {listBackupDocuments, listBackupFolders} from '../../database/backup';
 import {throwIfAborted} from '../../utils/cancellation';
 import {buildFolderTree, flattenFolders} from '../../utils/folder_tree';
 import {yieldToScreen} from '../../utils/scheduling';
-import {createPathAllocator, sanitizeFileStem} from '../file_names';
+import {
+  countStoredBytes,
+  createPathAllocator,
+  sanitizeFileStem,
+} from '../file_names';
 import {MARKDOWN_DIRECTORY, TRASH_MARKDOWN_DIRECTORY} from './layout';
 
 const INDEX_BATCH_SIZE = 500;
@@ -17,9 +21,7 @@ function allocateDirectories(folders, allocatePath, untitled) {
   for (const {id, name, parentId} of flattenFolders(buildFolderTree(folders))) {
     const parentDirectory = directories.get(parentId) ?? MARKDOWN_DIRECTORY;
     const directory = `${parentDirectory}/${sanitizeFileStem(name, untitled)}`;
-    const isTooLong =
-      new TextEncoder().encode(directory.normalize('NFD')).length >
-      MAX_DIRECTORY_BYTES;
+    const isTooLong = countStoredBytes(directory) > MAX_DIRECTORY_BYTES;
     directories.set(id, isTooLong ? parentDirectory : allocatePath(directory));
   }
   return directories;

@@ -9,7 +9,11 @@ import {
   PAGE_KINDS,
   RESTORED_PATHS,
 } from './layout';
-import {isManifest, PAGE_RECORD_CHECKS} from './record_shapes';
+import {
+  BUNDLE_CHILD_CHECKS,
+  isManifest,
+  PAGE_RECORD_CHECKS,
+} from './record_shapes';
 
 /** `reason` is notBackup, newerVersion or damaged. */
 export class BackupError extends Error {
@@ -55,6 +59,24 @@ async function readManifest(files, directory) {
   return manifest;
 }
 
+// An invalid block is dropped alone, so that the rest of its document returns.
+function removeInvalidRecords(kind, page) {
+  let invalidCount = 0;
+  function filterValid(items, isValid) {
+    const validItems = items.filter(isValid);
+    invalidCount += items.length - validItems.length;
+    return validItems;
+  }
+
+  const records = filterValid(page, PAGE_RECORD_CHECKS[kind]);
+  for (const bundle of kind === 'documents' ? records : []) {
+    for (const [name, isValid] of Object.entries(BUNDLE_CHILD_CHECKS)) {
+      bundle[name] = filterValid(bundle[name], isValid);
+    }
+  }
+  return {records, invalidCount};
+}
+
 /**
  * Awaits `handlePage({kind, records, invalidCount})` for each page of an
  * extracted backup, in restore order. `records` holds the valid records only.
@@ -83,12 +105,7 @@ export async function visitPages(
           `${getPagePath(kind, index)} is not an array`,
         );
       }
-      const records = page.filter(PAGE_RECORD_CHECKS[kind]);
-      await handlePage({
-        kind,
-        records,
-        invalidCount: page.length - records.length,
-      });
+      await handlePage({kind, ...removeInvalidRecords(kind, page)});
       onProgress(++visitedCount / pageCount);
       await yieldToScreen();
     }

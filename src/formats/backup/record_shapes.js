@@ -1,5 +1,6 @@
 // A backup is a file that anyone can edit, so each record is checked before it
 // reaches the database. The checks cover what screens rely on: types and ranges.
+import {generateKeyBetween} from 'fractional-indexing';
 import {MAX_LIST_INDENT} from '../../utils/limits';
 import {PAGE_KINDS} from './layout';
 
@@ -32,8 +33,20 @@ function matchFields(shape) {
 
 const isId = matchPattern(/^[\w-]{1,100}$/);
 const isDay = matchPattern(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
-const isSortKey = matchPattern(/^[A-Za-z][\dA-Za-z]+$/);
 const isWebUrl = matchPattern(/^https?:\/\/./);
+
+// The editor could insert no block beside a key that the library refuses.
+function isSortKey(value) {
+  try {
+    return (
+      /^[\dA-Za-z]+$/.test(value) &&
+      isText(value) &&
+      Boolean(generateKeyBetween(value, null))
+    );
+  } catch {
+    return false;
+  }
+}
 
 const TEXT = {text: isText};
 const LIST_ITEM = {
@@ -143,14 +156,21 @@ export const RECORD_CHECKS = {
   link: link => isManualLink(link) || isCollectedLink(link),
 };
 
-/** The check for one element of a page, by page kind. */
+/** The check for each list of a document bundle's records. */
+export const BUNDLE_CHILD_CHECKS = {
+  blocks: isBlock,
+  attachments: isAttachment,
+  links: isCollectedLink,
+};
+
+/** The check for one element of a page, by page kind. It leaves out a bundle's children. */
 export const PAGE_RECORD_CHECKS = {
   folders: isFolder,
   documents: matchFields({
     document: isDocument,
-    blocks: matchList(isBlock),
-    attachments: matchList(isAttachment),
-    links: matchList(isCollectedLink),
+    blocks: Array.isArray,
+    attachments: Array.isArray,
+    links: Array.isArray,
   }),
   links: isManualLink,
 };

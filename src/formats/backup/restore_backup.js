@@ -1,11 +1,10 @@
 import {getLinkTargetIds} from '../../database/document_bundles';
 import {
-  remapBundle,
   restoreBundles,
   restoreFolders,
   restoreManualLinks,
 } from '../../database/restore';
-import {findReplacementIds} from '../../database/restored_ids';
+import {findReplacementIds, remapBundle} from '../../database/restored_ids';
 import {
   getAttachmentDirectory,
   getAttachmentLocalPath,
@@ -43,7 +42,7 @@ async function restoreFiles(
 
 async function restoreDocumentPage(
   {database, services},
-  directory,
+  {directory, manifest},
   archivedBundles,
 ) {
   const documentIds = archivedBundles.map(bundle => bundle.document.id);
@@ -64,7 +63,11 @@ async function restoreDocumentPage(
     listAttachments(bundles),
   );
   const counts = await database.write(
-    transaction => restoreBundles(transaction, bundles, replacementIds),
+    transaction =>
+      restoreBundles(transaction, bundles, {
+        replacementIds,
+        backupCreatedAt: manifest.createdAt,
+      }),
     WRITE_OPTIONS,
   );
   return {...counts, missingAttachmentCount};
@@ -86,11 +89,7 @@ export async function restoreBackup(environment, backup, {signal, onProgress}) {
 
   async function restorePage({kind, records}) {
     if (kind === 'documents') {
-      const counts = await restoreDocumentPage(
-        environment,
-        backup.directory,
-        records,
-      );
+      const counts = await restoreDocumentPage(environment, backup, records);
       Object.keys(totals).forEach(name => (totals[name] += counts[name]));
     } else {
       const restoreRecords =

@@ -9,9 +9,10 @@ import {
   getAttachmentPath,
 } from '../../utils/attachment_paths';
 import {throwIfAborted} from '../../utils/cancellation';
-import {splitIntoBatches} from '../../utils/collections';
+import {indexById, splitIntoBatches} from '../../utils/collections';
 import {yieldToScreen} from '../../utils/scheduling';
 import {getExceededArchiveLimit, isEntryIncluded} from '../archive_extraction';
+import {getReferencedAttachments} from '../exported_document';
 import {planBackup} from './backup_plan';
 import {
   BACKUP_FORMAT,
@@ -59,6 +60,17 @@ function createStagingWriter(files, directory) {
   };
 }
 
+// The attachment of a deleted block stays on the device for a while, for Undo only.
+async function loadBackupBundles(reader, ids) {
+  return (await loadDocumentBundles(reader, ids)).map(bundle => ({
+    ...bundle,
+    attachments: getReferencedAttachments(
+      bundle.blocks,
+      indexById(bundle.attachments),
+    ).attachments,
+  }));
+}
+
 async function stageDocuments(
   {database, services: {files}},
   staging,
@@ -73,7 +85,7 @@ async function stageDocuments(
   const {markdownPaths} = plan;
   for (const {ids} of plan.pages) {
     const bundles = await database.read(reader =>
-      loadDocumentBundles(reader, ids),
+      loadBackupBundles(reader, ids),
     );
     const titles = await database.read(reader =>
       getDocumentTitles(reader, getLinkTargetIds(bundles)),
