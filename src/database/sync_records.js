@@ -61,13 +61,3 @@ export const setInitialBase = (transaction, id, fields) =>
      WHERE id = ? AND serverTag IS NULL AND pendingSnapshot IS NULL`,
     [JSON.stringify(fields), id],
   );
-
-/** True when one of `ids` is a document or folder whose import is unfinished. */
-export async function hasImportingRecord(reader, ids) {
-  const row = await reader.getFirst(
-    `SELECT 1 FROM documents WHERE importId IS NOT NULL AND id IN ${JSON_LIST}
-     UNION ALL SELECT 1 FROM folders WHERE importId IS NOT NULL AND id IN ${JSON_LIST} LIMIT 1`,
-    [JSON.stringify(ids), JSON.stringify(ids)],
-  );
-  return row !== null;
-}

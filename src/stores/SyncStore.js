@@ -14,7 +14,6 @@ const STATUSES_BY_CODE = {
   quotaExceeded: 'cloudFull',
   storageFull: 'storageFull',
   throttled: 'busy',
-  importing: 'waiting',
   accountChanged: 'waiting',
 };
 

@@ -1,13 +1,11 @@
 import {saveRecords} from '../database/records';
 import {
   getSyncRecords,
-  hasImportingRecord,
   saveSyncRecords,
   setInitialBase,
 } from '../database/sync_records';
 import {getAttachmentLocalPath} from '../utils/attachment_paths';
 import {groupItems, indexById} from '../utils/collections';
-import {SyncError} from '../utils/sync_error';
 import {saveConflictCopy} from './conflict_copies';
 import {isSameValue} from './merge_fields';
 import {mergeRecord} from './merge_record';
@@ -119,14 +117,6 @@ export async function mergePage(transaction, remoteRecords, focusedIds) {
   );
   if (changedRecords.length === 0) {
     return;
-  }
-  // Cancelling a restore purges what it added, which must not reach the server's records.
-  const ownerIds = changedRecords.map(
-    ({id, fields}) =>
-      fields?.documentId ?? syncRecords.get(id)?.documentId ?? id,
-  );
-  if (await hasImportingRecord(transaction, ownerIds)) {
-    throw new SyncError('importing');
   }
 
   const storedRecords = await getRecordsById(transaction, changedRecords);
