@@ -200,6 +200,12 @@ export const CalendarStore = DayEntries.named('CalendarStore')
           return true;
         } catch (error) {
           await saveErrorStatus(provider, error);
+          if (!self.getAccount(provider)) {
+            // Without an account, Settings could not delete the token of the sign-in.
+            await sources[provider]
+              .disconnect({displayName: ''})
+              .catch(() => {});
+          }
           throw error;
         }
       },

@@ -142,6 +142,25 @@ test('a network failure keeps the account connected', async () => {
   ]).toEqual(['connected', true, ['Review']]);
 });
 
+test('a first connection that fails after sign-in leaves no credential', async () => {
+  const disconnect = jest.spyOn(google, 'disconnect');
+  jest.spyOn(google, 'listCalendars').mockRejectedValue({code: 'network'});
+  await expect(store.connectAccount('google')).rejects.toEqual({
+    code: 'network',
+  });
+  expect(disconnect).toHaveBeenCalledTimes(1);
+});
+
+test('a failed reconnection keeps the credential', async () => {
+  const disconnect = jest.spyOn(google, 'disconnect');
+  await store.connectAccount('google');
+  google.failureCode = 'network';
+  await expect(store.connectAccount('google')).rejects.toMatchObject({
+    code: 'network',
+  });
+  expect(disconnect).not.toHaveBeenCalled();
+});
+
 test('writes are rejected offline', async () => {
   await connectAndRefresh('google');
   connectivity.setOnline(false);
