@@ -1,5 +1,6 @@
 import {PRODUCT_IDS} from '../config';
 import {BillingError} from '../utils/billing_error';
+import {applyQueryTimeout} from '../utils/billing_timeout';
 import {createEntitlement, createPlans, getPlanId} from '../utils/plans';
 
 // Values of BillingClient.BillingResponseCode.
@@ -102,14 +103,17 @@ export function createGooglePlayBilling(nativeModule, licenseKey) {
   return {
     storeId: 'googlePlay',
     getEntitlement,
-    restore: getEntitlement,
+    // Google Play shows no sign-in sheet, so a restore is only a query.
+    restore: () => applyQueryTimeout(getEntitlement()),
 
     async getPlans() {
       return createPlans(await getBasePlans());
     },
 
     async purchase(plan) {
-      await runPaymentSheet(await createPurchaseRequest(PRODUCT_IDS[plan]));
+      await runPaymentSheet(
+        await applyQueryTimeout(createPurchaseRequest(PRODUCT_IDS[plan])),
+      );
       const purchases = await getPlanPurchases();
       const validPurchase = await findValidPurchase(purchases);
       const isPending = purchases.some(({isPurchased}) => !isPurchased);

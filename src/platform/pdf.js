@@ -1,19 +1,13 @@
 import {Platform} from 'react-native';
 import {generatePDF} from 'react-native-html-to-pdf';
+import {applyTimeout} from '../utils/scheduling';
 import {files} from './files';
 
 // iOS never settles a conversion whose page failed to load.
 export const PDF_TIMEOUT_MS = 60000;
 
-function convertHtml({html, width, height, margin}) {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () =>
-        reject(
-          new Error(`generatePDF exceeded the timeout of ${PDF_TIMEOUT_MS} ms`),
-        ),
-      PDF_TIMEOUT_MS,
-    );
+const convertHtml = ({html, width, height, margin}) =>
+  applyTimeout(
     generatePDF({
       html,
       width,
@@ -21,11 +15,10 @@ function convertHtml({html, width, height, margin}) {
       padding: margin,
       bgColor: '#FFFFFF',
       shouldPrintBackgrounds: true,
-    })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-}
+    }),
+    PDF_TIMEOUT_MS,
+    () => new Error(`generatePDF exceeded the timeout of ${PDF_TIMEOUT_MS} ms`),
+  );
 
 export function createPdfPrinter() {
   let queueTail = Promise.resolve();

@@ -4,10 +4,10 @@ import {
   trashUneditedExamples,
 } from '../database/document_usage';
 import {BillingError} from '../utils/billing_error';
+import {applyQueryTimeout} from '../utils/billing_timeout';
 import {PLAN_IDS} from '../utils/plans';
 
 const STORAGE_KEY = 'entitlement';
-const QUERY_TIMEOUT_MS = 15000;
 
 const Entitlement = types.model('Entitlement', {
   active: false,
@@ -16,18 +16,6 @@ const Entitlement = types.model('Entitlement', {
   checkedAt: types.maybeNull(types.number),
   wasEverActive: false,
 });
-
-/** For store queries only. A payment or sign-in sheet may stay open for any time. */
-function applyQueryTimeout(query) {
-  let timer;
-  const timeout = new Promise((resolve, reject) => {
-    timer = setTimeout(
-      () => reject(new BillingError('timeout')),
-      QUERY_TIMEOUT_MS,
-    );
-  });
-  return Promise.race([query, timeout]).finally(() => clearTimeout(timer));
-}
 
 export const BillingStore = types
   .model('BillingStore', {entitlement: types.optional(Entitlement, {})})

@@ -186,3 +186,17 @@ test('a sheet that fails to open rejects and leaves no listener', async () => {
   });
   expect(listeners.size).toBe(0);
 });
+
+describe('a store that never answers', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each(['restore', 'purchase'])('ends %s with a timeout', async method => {
+    const {nativeModule, billing} = createBilling();
+    nativeModule.getPurchases = () => new Promise(() => {});
+    const handleError = jest.fn();
+    billing[method]('monthly').catch(handleError);
+    await jest.advanceTimersByTimeAsync(15000);
+    expect(handleError.mock.calls).toMatchObject([[{code: 'timeout'}]]);
+  });
+});
