@@ -7,11 +7,11 @@ import {
   buildZip,
   createAttachmentBlock,
   createTestBackup,
-  dumpLibrary,
   editZippedJson,
   openTestBackup,
   openTestLibrary,
 } from '../support/archives';
+import {dumpLibrary} from '../support/library_dump';
 import {seedDocuments} from '../support/database';
 import {readZip} from '../support/zip_reader';
 

@@ -12,11 +12,11 @@ import {
   addDocument,
   createAttachmentBlock,
   createTestBackup,
-  dumpLibrary,
   editZippedJson,
   openTestLibrary,
   restoreTestBackup,
 } from '../support/archives';
+import {dumpLibrary} from '../support/library_dump';
 import {seedDocuments} from '../support/database';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

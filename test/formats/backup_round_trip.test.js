@@ -7,10 +7,10 @@ import {
   addDocument,
   createAttachmentBlock,
   createTestBackup,
-  dumpLibrary,
   openTestLibrary,
   restoreTestBackup,
 } from '../support/archives';
+import {dumpLibrary} from '../support/library_dump';
 import {
   createDocumentArbitrary,
   markupArbitrary,
@@ -41,12 +41,10 @@ const blockArbitrary = fc.oneof(
     type: 'checklist',
     content: {text, checked: true, completedAt: 5, cleared: true},
   })),
-  fc
-    .nat(4)
-    .map(index => ({
-      type: 'docLink',
-      content: {targetId: `document-${index}`, text: 'Link'},
-    })),
+  fc.nat(4).map(index => ({
+    type: 'docLink',
+    content: {targetId: `document-${index}`, text: 'Link'},
+  })),
   fc.constant({type: 'paragraph', content: {text: 'read example.org later'}}),
 );
 const filingArbitrary = fc.record({

@@ -7,7 +7,7 @@ import {parseMarkdownBlocks} from '../../src/formats/markdown';
 import {i18n} from '../../src/i18n/i18n';
 import {addExampleDocuments} from '../../src/stores/example_documents';
 import {mergeRecord} from '../../src/sync/merge_record';
-import {dumpLibrary} from '../support/archives';
+import {dumpLibrary} from '../support/library_dump';
 import {importZip} from '../support/import_files';
 import {openLibrary} from '../support/library_store';
 import {textBlockArbitrary} from '../support/markdown_arbitraries';

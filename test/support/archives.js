@@ -2,7 +2,7 @@ import {Buffer} from 'node:buffer';
 import fs from 'node:fs';
 import {zipSync} from 'fflate';
 import mimeTypes from 'mime/lite';
-import {selectRecords, saveRecords} from '../../src/database/records';
+import {saveRecords} from '../../src/database/records';
 import {openBackup} from '../../src/formats/backup/read_backup';
 import {restoreBackup} from '../../src/formats/backup/restore_backup';
 import {writeBackup} from '../../src/formats/backup/write_backup';
@@ -83,22 +83,6 @@ export async function addDocument(
     saveRecords(transaction, 'attachment', attachments),
   );
   return {...document, attachments};
-}
-
-/** Returns every record by type, and the bytes of each attachment as base64. */
-export async function dumpLibrary({database, services: {files}}) {
-  const dump = {};
-  for (const type of ['folder', 'document', 'block', 'attachment', 'link']) {
-    dump[type] = await database.read(reader =>
-      selectRecords(reader, type, 'ORDER BY id'),
-    );
-  }
-  dump.files = await Promise.all(
-    dump.attachment.map(attachment =>
-      files.readBase64(getAttachmentPath(files, attachment)),
-    ),
-  );
-  return dump;
 }
 
 export const exportTestDocument = (library, documentId, format, options) =>

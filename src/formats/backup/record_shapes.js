@@ -97,6 +97,8 @@ const CONTENT_CHECKS = new Map(
   }).map(([type, shape]) => [type, matchFields(shape)]),
 );
 
+export const BLOCK_TYPES = [...CONTENT_CHECKS.keys()];
+
 const RECORD = {id: isId, updatedAt: isTime};
 const hasBlockFields = matchFields({...RECORD, sortKey: isSortKey});
 const isBlock = block =>
