@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {ImportError} from '../../src/formats/import/import_error';
 import {runImport} from '../../src/formats/import/run_import';
-import {dumpLibrary} from '../support/archives';
+import {dumpLibrary} from '../support/library_dump';
 import {
   createImportEnvironment,
   createZipFile,

@@ -4,8 +4,8 @@ import {
   addDocument,
   createAttachmentBlock,
   createTestBackup,
-  dumpLibrary,
 } from '../support/archives';
+import {dumpLibrary} from '../support/library_dump';
 import {
   dumpTables,
   failEachWrite,
