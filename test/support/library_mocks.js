@@ -19,3 +19,7 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 
 // jest-expo's ImageLoader mock takes a callback, where React Native expects a promise.
 require('react-native').Image.getSize = (uri, onSuccess) => onSuccess(320, 240);
+
+// React's development build captures a stack trace for each element, and
+// Jest's default of 100 frames makes that most of a screen test's time.
+Error.stackTraceLimit = 8;
