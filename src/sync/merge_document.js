@@ -49,15 +49,29 @@ export function mergeTitle(versions) {
   };
 }
 
+// Otherwise an edit made offline could merge into a document whose retention has
+// ended, and be purged before the writer has seen it in Trash.
+function renewDeletionTime(deletedAt, {base, winner, loser, now}) {
+  const hasConcurrentEdit = [winner, loser].some(
+    version =>
+      version.deletedAt === null && version.updatedAt !== base.updatedAt,
+  );
+  return deletedAt !== null && hasConcurrentEdit && now > deletedAt
+    ? now
+    : deletedAt;
+}
+
 /** Merges two live versions of a document, with the same result shape as mergeBlock. */
-export function mergeDocument({base, winner, loser}) {
+export function mergeDocument({base, winner, loser, now}) {
   const versions = {base: base ?? EMPTY_DOCUMENT, winner, loser};
   const {title, losingBody} = mergeTitle(versions);
+  const fields = mergeFieldGroups(versions, FIELD_GROUPS);
   return {
     fields: {
-      ...mergeFieldGroups(versions, FIELD_GROUPS),
+      ...fields,
       title,
       tags: mergeTags(versions),
+      deletedAt: renewDeletionTime(fields.deletedAt, {...versions, now}),
     },
     losingBody,
   };

@@ -28,7 +28,7 @@ function getLocalFields(type, id, fields, stored) {
 }
 
 // Returns the new `syncRecord`, the `record` to store if it changes, and the `losingBody`.
-function mergeRemoteRecord(remote, {stored, previous = {}, isFocused}) {
+function mergeRemoteRecord(remote, {stored, previous = {}, isFocused, now}) {
   const {id, type, serverTag, writeIds} = remote;
   const isLanded = isPendingLanded(previous, remote);
   const base = isLanded
@@ -68,6 +68,7 @@ function mergeRemoteRecord(remote, {stored, previous = {}, isFocused}) {
     local,
     remote: remoteFields,
     isLocalPreferred: isFocused,
+    now,
   });
   return {
     syncRecord: {
@@ -125,6 +126,7 @@ export async function mergePage(transaction, remoteRecords, focusedIds) {
       stored: storedRecords.get(remote.id),
       previous: syncRecords.get(remote.id),
       isFocused: focusedIds.includes(remote.id),
+      now: transaction.now,
     }),
   );
   const changedResults = results.filter(result => result.record);

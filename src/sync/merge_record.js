@@ -30,9 +30,13 @@ const RULES_BY_TYPE = {
  * Merges the `local` and `remote` fields of one record against `base`, the last
  * version that both descend from. Null stands for a deleted record, or for no
  * base. Returns `{fields, losingBody}`; `losingBody` is the `{type, content}`
- * to keep as a conflict copy, or null. The function is pure.
+ * to keep as a conflict copy, or null. `now` is the time of the merge, which
+ * only a document needs. The function is pure.
  */
-export function mergeRecord(type, {base, local, remote, isLocalPreferred}) {
+export function mergeRecord(
+  type,
+  {base, local, remote, isLocalPreferred, now},
+) {
   const {isEdited, merge} = RULES_BY_TYPE[type];
   if (local === null || remote === null) {
     const liveVersion = local ?? remote;
@@ -41,6 +45,6 @@ export function mergeRecord(type, {base, local, remote, isLocalPreferred}) {
     return {fields: isRestored ? liveVersion : null, losingBody: null};
   }
   return isLocalPreferred || local.updatedAt > remote.updatedAt
-    ? merge({base, winner: local, loser: remote})
-    : merge({base, winner: remote, loser: local});
+    ? merge({base, winner: local, loser: remote, now})
+    : merge({base, winner: remote, loser: local, now});
 }

@@ -1,5 +1,8 @@
 import {deleteRecords} from '../../src/database/records';
+import {addTags} from '../../src/database/tags';
 import {trashDocuments, untrashDocuments} from '../../src/database/trash';
+import {TRASH_RETENTION_DAYS} from '../../src/utils/limits';
+import {countDaysUntilPurge} from '../../src/utils/trash_retention';
 import {
   convergeDevices,
   DOCUMENT_ID,
@@ -7,8 +10,17 @@ import {
   syncInOrder,
 } from './support/devices';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 const moveToTrash = device =>
   device.write(transaction => trashDocuments(transaction, [DOCUMENT_ID]));
+
+function advanceClocks({phone, tablet}, durationMs) {
+  const now = phone.database.getTime() + durationMs;
+  phone.setClock(now);
+  tablet.setClock(now);
+  return now;
+}
 
 async function addImage({phone, tablet}) {
   const attachment = await phone.addAttachment(DOCUMENT_ID, 'pixels');
@@ -53,6 +65,26 @@ describe.each(['deleting', 'editing'])(
         'Pack map',
         'Book ferry',
       ]);
+    });
+
+    test('an unseen edit restarts the retention of a trashed document', async () => {
+      const devices = await openSyncedDevices();
+      await moveToTrash(devices.phone);
+      await devices.tablet.editBlock(0, {text: 'Pack map'});
+      const now = advanceClocks(devices, 40 * DAY_MS);
+      const {deletedAt} = await converge(devices);
+      expect(countDaysUntilPurge(deletedAt, now)).toBe(TRASH_RETENTION_DAYS);
+    });
+
+    test('an unseen tag does not restart the retention', async () => {
+      const devices = await openSyncedDevices();
+      await moveToTrash(devices.phone);
+      await devices.tablet.write(transaction =>
+        addTags(transaction, [DOCUMENT_ID], ['travel']),
+      );
+      const now = advanceClocks(devices, 40 * DAY_MS);
+      const {deletedAt} = await converge(devices);
+      expect(countDaysUntilPurge(deletedAt, now)).toBe(0);
     });
 
     test('a purge removes the document, its children and its files everywhere', async () => {
