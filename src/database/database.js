@@ -1,8 +1,13 @@
 import {refreshDocumentSummaries} from './document_summaries';
 import {migrateDatabase} from './migrate';
 
-// 16 MB. A checkpoint writes a page once, however many commits changed it.
-const CHECKPOINT_PAGE_COUNT = 4000;
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  -- 16 MB. A checkpoint writes a page once, however many commits changed it.
+  PRAGMA wal_autocheckpoint = 4000;
+  -- Up to 16 MB of pages, and statement journals, stay in memory.
+  PRAGMA cache_size = -16000;
+  PRAGMA temp_store = MEMORY;`;
 
 /**
  * Migrates the database behind `driver` and returns its one access point.
@@ -11,9 +16,7 @@ const CHECKPOINT_PAGE_COUNT = 4000;
 export async function openDatabase(driver, {createId, getTime = Date.now}) {
   try {
     await migrateDatabase(driver);
-    await driver.execAsync(
-      `PRAGMA journal_mode = WAL; PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`,
-    );
+    await driver.execAsync(CONNECTION_SETTINGS);
   } catch (error) {
     await driver.closeAsync();
     throw error;
