@@ -13,22 +13,20 @@ import {
   allocateSortKeys,
   createCaret,
   createCaretAtEnd,
+  createResult,
   insertBlocksAfter,
   removeBlock,
+  spliceText,
   updateBlock,
-  updateText,
 } from './changes';
 
 // `blockIds` is always a run of consecutive visible blocks, in order.
 
 const getBlocks = (blocks, blockIds) => blockIds.map(id => blocks.get(id));
 
-/** Wraps `changes` as a command result, or declines when there are none. */
-export const toResult = changes => (changes.length > 0 ? {changes} : null);
-
 /** Turns the text blocks among `blockIds` into `format` ({type, level?}). */
 export const convertBlocks = ({blocks}, blockIds, format) =>
-  toResult(
+  createResult(
     getBlocks(blocks, blockIds)
       .filter(block => isTextBlock(block) && !hasFormat(block, format))
       .map(block => updateBlock(block, convertBlock(block, format))),
@@ -36,7 +34,7 @@ export const convertBlocks = ({blocks}, blockIds, format) =>
 
 /** Indents (1) or outdents (-1) the list items among `blockIds`, within the limits. */
 export const indentBlocks = ({blocks}, blockIds, step) =>
-  toResult(
+  createResult(
     getBlocks(blocks, blockIds).flatMap(block => {
       const indent = (block.content.indent ?? 0) + step;
       return LIST_TYPES.has(block.type) &&
@@ -66,14 +64,10 @@ export function replaceBlock({blocks}, blockId, {type, content}) {
 }
 
 function removeTrigger(block, triggerText) {
-  const index = triggerText ? block.content.text.lastIndexOf(triggerText) : -1;
-  const {text} = block.content;
-  return index < 0
+  const start = triggerText ? block.content.text.lastIndexOf(triggerText) : -1;
+  return start < 0
     ? block
-    : updateText(
-        block,
-        text.slice(0, index) + text.slice(index + triggerText.length),
-      ).after;
+    : spliceText(block, {start, end: start + triggerText.length}, '').after;
 }
 
 function insertBelow(state, anchor, draft) {

@@ -16,6 +16,9 @@ export const createCaret = (blockId, offset) => ({
 export const createCaretAtEnd = block =>
   createCaret(block.id, block.content.text.length);
 
+/** Wraps `changes` as a command result, or declines when there are none. */
+export const createResult = changes => (changes.length > 0 ? {changes} : null);
+
 export const getChangedId = ({before, after}) => (after ?? before).id;
 
 export const updateBlock = (block, fields) => ({
@@ -25,6 +28,12 @@ export const updateBlock = (block, fields) => ({
 
 export const updateText = (block, text) =>
   updateBlock(block, {content: {...block.content, text}});
+
+export const spliceText = (block, {start, end}, text) =>
+  updateText(
+    block,
+    block.content.text.slice(0, start) + text + block.content.text.slice(end),
+  );
 
 export const removeBlock = block => ({before: block, after: null});
 

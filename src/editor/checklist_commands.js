@@ -1,7 +1,6 @@
 import {setChecked} from '../utils/check_state';
-import {toResult} from './block_commands';
 import {mergeContent} from './block_content';
-import {updateBlock} from './changes';
+import {createResult, updateBlock} from './changes';
 
 const isCompletedItem = ({type, content}) =>
   type === 'checklist' && content.checked && !content.cleared;
@@ -26,7 +25,7 @@ export function toggleChecked({blocks, now}, blockId) {
 
 /** Hides the checked checklist items among `blockIds`. They keep their sort keys. */
 export const clearCompleted = ({blocks}, blockIds) =>
-  toResult(
+  createResult(
     blockIds
       .map(id => blocks.get(id))
       .filter(isCompletedItem)
@@ -37,7 +36,7 @@ export const clearCompleted = ({blocks}, blockIds) =>
 
 /** Returns the cleared items among `blockIds`, unchecked, to their old positions. */
 export const restoreItems = ({blocks, now}, blockIds) =>
-  toResult(
+  createResult(
     blockIds
       .map(id => blocks.get(id))
       .filter(block => block?.content.cleared)
@@ -46,7 +45,7 @@ export const restoreItems = ({blocks, now}, blockIds) =>
 
 /** Unchecks every visible checklist item. Tasks and cleared items stay as they are. */
 export const uncheckAll = ({blocks, now}) =>
-  toResult(
+  createResult(
     blocks
       .getVisible()
       .filter(isCompletedItem)

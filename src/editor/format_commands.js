@@ -1,7 +1,6 @@
 import {INLINE_TEXT_TYPES} from '../utils/block_types';
 import {parseInline} from '../utils/inline_markdown';
-import {normalizeUrl} from '../utils/link_detection';
-import {createCaret, updateText} from './changes';
+import {createCaret, spliceText, updateText} from './changes';
 import {getSelectionContext} from './text_commands';
 
 const MARKERS = {bold: '**', italic: '*', strike: '~~', code: '`'};
@@ -54,7 +53,7 @@ export function getActiveStyles(state) {
 }
 
 /** Returns the selection without outer whitespace, or the word around a caret inside one. */
-function getTargetRange(text, {start, end}) {
+export function getTargetRange(text, {start, end}) {
   if (start < end) {
     const selected = text.slice(start, end);
     const trimmedStart = end - selected.trimStart().length;
@@ -72,12 +71,6 @@ function getTargetRange(text, {start, end}) {
   }
   return range;
 }
-
-const spliceText = (block, {start, end}, text) =>
-  updateText(
-    block,
-    block.content.text.slice(0, start) + text + block.content.text.slice(end),
-  );
 
 function unwrapRange(block, selection, range, markerLength) {
   const inner = block.content.text.slice(
@@ -161,31 +154,4 @@ export function toggleStyle(state, style) {
     };
   }
   return wrapRange(block, selection, marker);
-}
-
-/** Returns the label and URL that a link at the selection starts with. */
-export function getLinkDraft(state) {
-  const {text} = getSelectionContext(state).block.content;
-  const {start, end} = getTargetRange(text, state.selection);
-  const selected = text.slice(start, end);
-  return normalizeUrl(selected)
-    ? {label: '', url: selected}
-    : {label: selected, url: ''};
-}
-
-/** Replaces the selection or the caret's word with a labelled link, or with the bare `url` without a `label`. */
-export function insertLink(state, {label, url}) {
-  const {block} = getSelectionContext(state);
-  if (!canFormat(block)) {
-    return null;
-  }
-  const range = getTargetRange(block.content.text, state.selection);
-  const destination = url.replaceAll('(', '%28').replaceAll(')', '%29');
-  const link = label
-    ? `[${label.replace(/\\?([[\]])/g, '\\$1')}](${destination})`
-    : url;
-  return {
-    changes: [spliceText(block, range, link)],
-    selection: createCaret(block.id, range.start + link.length),
-  };
 }

@@ -2,6 +2,7 @@ import {LIST_TYPES} from '../utils/block_types';
 import {setChecked} from '../utils/check_state';
 import {convertBlock} from './block_content';
 import {createCaret, updateBlock} from './changes';
+import {toHalfWidth} from './half_width';
 
 const MAX_PREFIX_LENGTH = 6;
 
@@ -35,7 +36,9 @@ export function applyMarkdownShortcut(
 ) {
   const block = blocks.get(selection.blockId);
   const {text} = block.content;
-  const head = text.slice(0, Math.min(selection.end, MAX_PREFIX_LENGTH));
+  const head = toHalfWidth(
+    text.slice(0, Math.min(selection.end, MAX_PREFIX_LENGTH)),
+  );
   const shortcut = SHORTCUTS.find(({pattern}) => pattern.test(head));
   if (!shortcut || !canConvert(block, shortcut)) {
     return null;

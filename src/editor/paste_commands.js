@@ -17,11 +17,6 @@ import {
 } from './changes';
 import {getSelectionContext} from './text_commands';
 
-const withText = (draft, text) => ({
-  ...draft,
-  content: {...draft.content, text},
-});
-
 /** Inserts `drafts` after `previousId`, followed by `tail`, with the caret between the two. */
 function insertBeforeTail(state, previousId, drafts, tail) {
   const last = drafts.at(-1);
@@ -30,7 +25,10 @@ function insertBeforeTail(state, previousId, drafts, tail) {
     state,
     previousId,
     canHoldTail
-      ? [...drafts.slice(0, -1), withText(last, last.content.text + tail)]
+      ? [
+          ...drafts.slice(0, -1),
+          updateText(last, last.content.text + tail).after,
+        ]
       : [...drafts, createParagraph(tail)],
   );
   const {id, content} = inserted.at(-1);

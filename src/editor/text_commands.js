@@ -15,6 +15,7 @@ import {
   updateBlock,
   updateText,
 } from './changes';
+import {mergeInlineSeam, splitInlineText} from './inline_breaks';
 
 const SHORT_LINE_LENGTH = 40;
 
@@ -101,7 +102,24 @@ export function splitBlock(state) {
     ]);
     return {changes, selection: state.selection};
   }
-  return splitAt(state, block, head, createContinuation(block, tail));
+  const parts = splitInlineText(head, tail);
+  return splitAt(
+    state,
+    block,
+    parts.head,
+    createContinuation(block, parts.tail),
+  );
+}
+
+function joinText(previous, block) {
+  const texts = {head: previous.content.text, tail: block.content.text};
+  const {head, tail} =
+    previous.type === 'code' ? texts : mergeInlineSeam(texts.head, texts.tail);
+  const joined = tail === '' ? [] : [updateText(previous, head + tail)];
+  return {
+    changes: [...joined, removeBlock(block)],
+    selection: createCaret(previous.id, head.length),
+  };
 }
 
 /**
@@ -128,13 +146,7 @@ export function joinBackward({blocks, selection}) {
     return liftBlock(block);
   }
   if (isTextBlock(previous)) {
-    const {text} = block.content;
-    const joined =
-      text === '' ? [] : [updateText(previous, previous.content.text + text)];
-    return {
-      changes: [...joined, removeBlock(block)],
-      selection: createCaretAtEnd(previous),
-    };
+    return joinText(previous, block);
   }
   const changes =
     isEmptyParagraph(block) && blocks.getNext(block.id)

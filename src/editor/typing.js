@@ -8,7 +8,9 @@ import {normalizeUrl} from '../utils/link_detection';
 import {indentBlocks} from './block_commands';
 import {createParagraph} from './block_content';
 import {TITLE_ID} from './block_sequence';
-import {canFormat, insertLink} from './format_commands';
+import {canFormat} from './format_commands';
+import {toHalfWidth} from './half_width';
+import {getLinkDraft, insertLink} from './link_commands';
 import {applyMarkdownShortcut} from './markdown_shortcuts';
 import {convertToWebCard, pasteBlocks} from './paste_commands';
 import {
@@ -55,9 +57,10 @@ function planLine(state, text) {
   if (text === '\t' && LIST_TYPES.has(block.type)) {
     return {commands: [current => indentBlocks(current, [block.id], 1)]};
   }
-  const label = block.content.text.slice(start, end).trim();
   const url = /^https?:\/\/\S+$/i.test(text) && normalizeUrl(text);
-  if (url && label && state.isUserSelection && !normalizeUrl(label)) {
+  const label =
+    url && start < end && state.isUserSelection && getLinkDraft(state).label;
+  if (label) {
     return {commands: [current => insertLink(current, {label, url})]};
   }
   return {
@@ -68,6 +71,18 @@ function planLine(state, text) {
         convertToWebCard(current, text),
     ],
   };
+}
+
+/** Markdown drops outer newlines, which must still part the lines from the text beside the caret. */
+function planLines(state, text, parsedDrafts) {
+  const {head, tail} = getSelectionContext(state);
+  const createBreak = (neighborText, pattern) =>
+    neighborText !== '' && pattern.test(text) ? [createParagraph()] : [];
+  const drafts = createBreak(head, /^ *\n/).concat(
+    parsedDrafts,
+    createBreak(tail, /\n$/),
+  );
+  return {commands: [current => pasteBlocks(current, drafts)]};
 }
 
 /**
@@ -103,9 +118,7 @@ export function planTextInput(state, insertedText, clipboard) {
       commands: plan.commands.length > 0 ? [...plan.commands, splitBlock] : [],
     };
   }
-  return {
-    commands: [current => pasteBlocks(current, clipboard.parseBlocks(text))],
-  };
+  return planLines(state, text, clipboard.parseBlocks(text));
 }
 
 /** Names the chooser that the keystroke `text` before the caret asks for, or returns null. */
@@ -114,8 +127,11 @@ export function getTrigger(state, text) {
   if (!canFormat(block)) {
     return null;
   }
-  if (text === '/' && head + tail === '/') {
+  const key = toHalfWidth(text.slice(-1));
+  if (key === '/' && head + tail === text && text.length === 1) {
     return 'blockChooser';
   }
-  return text.endsWith('[') && head.endsWith('[[') ? 'documentLink' : null;
+  return key === '[' && toHalfWidth(head.slice(-2)) === '[['
+    ? 'documentLink'
+    : null;
 }

@@ -3,6 +3,7 @@ import {
   createAttachment,
   deleteExpiredOrphans,
   getAttachment,
+  ORPHAN_GRACE_PERIOD_MS,
 } from '../database/attachments';
 import {
   ATTACHMENT_DIRECTORY,
@@ -13,6 +14,8 @@ import {
 import {assertFileSizes} from '../utils/file_size_limit';
 import {MAX_ATTACHMENT_BYTES, MAX_IMAGE_DIMENSION} from '../utils/limits';
 
+const SCAN_TIME_KEY = 'attachmentScanTime';
+
 /**
  * Attachments are immutable. A file is written before its row and deleted after
  * the commit that deletes its row, so no row ever lacks its file.
@@ -21,7 +24,7 @@ export const AttachmentsStore = types
   .model('AttachmentsStore', {})
   .actions(self => {
     const {services, database} = getEnv(self);
-    const {files, pickers} = services;
+    const {files, pickers, settingsStorage} = services;
 
     /** Calls `writeFile(path)` and returns the attachment's fields, without storing its row. */
     async function writeAttachmentFile(
@@ -82,22 +85,32 @@ export const AttachmentsStore = types
       );
     }
 
+    async function listFilePaths() {
+      const directory = getAttachmentDirectory(files);
+      await files.makeDirectory(directory);
+      return (await files.readDirectory(directory))
+        .filter(entry => !entry.isDirectory)
+        .map(entry => `${ATTACHMENT_DIRECTORY}/${entry.name}`);
+    }
+
     return {
       writeAttachmentFile,
       removeFiles,
 
-      /** Deletes the attachments and files that have been orphans for the grace period. */
+      /** Deletes what has been an orphan for the grace period, and once per period looks for files without a row. */
       async start() {
-        const directory = getAttachmentDirectory(files);
-        await files.makeDirectory(directory);
-        const filePaths = (await files.readDirectory(directory))
-          .filter(entry => !entry.isDirectory)
-          .map(entry => `${ATTACHMENT_DIRECTORY}/${entry.name}`);
+        const now = database.getTime();
+        const scannedAt = Number(await settingsStorage.getItem(SCAN_TIME_KEY));
+        const isScanDue = Math.abs(now - scannedAt) >= ORPHAN_GRACE_PERIOD_MS;
+        const filePaths = isScanDue ? await listFilePaths() : [];
         await removeFiles(
           await database.write(transaction =>
             deleteExpiredOrphans(transaction, filePaths),
           ),
         );
+        if (isScanDue) {
+          await settingsStorage.setItem(SCAN_TIME_KEY, String(now));
+        }
       },
 
       /** Resolves with the attachment and its `path` and `uri`, or null when its row or file is missing. */

@@ -1,4 +1,5 @@
 import {getEnv, getRoot, types} from 'mobx-state-tree';
+import {getComposerDraft, setComposerDraft} from '../database/composer_drafts';
 import {
   getLinkTarget,
   listBacklinks,
@@ -12,7 +13,7 @@ import {
 import {getRecord} from '../database/records';
 import {setChecked} from '../utils/check_state';
 
-/** The queries and the one edit behind Reader, Presenter and document links. */
+/** The queries and edits behind Reader, Presenter, document links and the block composers. */
 export const BlocksStore = types.model('BlocksStore', {}).actions(self => {
   const {database} = getEnv(self);
   return {
@@ -22,6 +23,13 @@ export const BlocksStore = types.model('BlocksStore', {}).actions(self => {
       database.read(reader => listBacklinks(reader, documentId)),
     listLinkTargets: options =>
       database.read(reader => listLinkTargets(reader, options)),
+
+    getComposerDraft: documentId =>
+      database.read(reader => getComposerDraft(reader, documentId)),
+    setComposerDraft: (documentId, draft) =>
+      database.write(transaction =>
+        setComposerDraft(transaction, documentId, draft),
+      ),
 
     /** Never rejects: a failure only leaves the order of Recent as it was. */
     markOpened: documentId =>

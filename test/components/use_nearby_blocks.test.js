@@ -1,13 +1,11 @@
 import {act, renderHook} from '@testing-library/react-native';
 import {useNearbyBlocks} from '../../src/components/blocks/use_nearby_blocks';
 
-const ROWS = Array.from({length: 2000}, (_, id) => ({id}));
+const BLOCK_IDS = Array.from({length: 2000}, (_, id) => id);
 
 function renderScrolledList(index) {
-  const hook = renderHook(useNearbyBlocks, {initialProps: ROWS});
-  act(() =>
-    hook.result.current.onViewableItemsChanged({viewableItems: [{index}]}),
-  );
+  const hook = renderHook(useNearbyBlocks, {initialProps: BLOCK_IDS});
+  act(() => hook.result.current.setVisibleRange(index, index));
   return hook;
 }
 
@@ -20,6 +18,6 @@ test('scrolling replaces the nearby ids with the viewable rows and their neighbo
 
 test('a row inserted on screen is nearby without a scroll', () => {
   const {result, rerender} = renderScrolledList(1000);
-  rerender(ROWS.toSpliced(1001, 0, {id: 'inserted'}));
+  rerender(BLOCK_IDS.toSpliced(1001, 0, 'inserted'));
   expect(result.current.nearbyBlockIds.has('inserted')).toBe(true);
 });

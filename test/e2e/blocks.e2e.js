@@ -55,3 +55,18 @@ test('Reader typesets only the formulas near the screen in 2,000 blocks', () =>
     await page.getByLabel('Formula: x_{39}').locator('.katex').waitFor();
     assert.equal(await page.locator('.katex').count(), 1);
   }));
+
+test('an unfinished formula is still there after the page is killed', () =>
+  withPreview({}, async preview => {
+    const {page} = preview;
+    await openDocument(preview, 'Editor', [createFormula('x')]);
+    await preview.pressButton('Formula: x');
+    await page.getByLabel('LaTeX').fill('x^2');
+    await page.evaluate(() =>
+      window.ribbonleaf.store.blocks.getComposerDraft('notes'),
+    );
+    await preview.load();
+    await page.waitForFunction(() => window.ribbonleaf.navigation.isReady());
+    await preview.navigate('Editor', {documentId: 'notes'});
+    assert.equal(await page.getByLabel('LaTeX').inputValue(), 'x^2');
+  }));

@@ -130,7 +130,7 @@ const BLOCK_TYPES = [
     type: 'webCard',
     async insertBlock() {
       await addBlock('Web card');
-      await typeText('Web address', SHEET_URL);
+      await typeText('URL', SHEET_URL);
       await submitSheet('Add');
     },
     async editBlock() {

@@ -99,7 +99,7 @@ test('a document that is purged while it is open says so', async () => {
     database.write(transaction => purgeDocuments(transaction, [DOCUMENT_ID])),
   );
   await advanceTime();
-  expect(screen.getByText('This document no longer exists')).toBeOnTheScreen();
+  expect(screen.getByText('This document is gone.')).toBeOnTheScreen();
 });
 
 test('a conflict copy is marked', async () => {

@@ -163,8 +163,15 @@ describe('orphan clean-up', () => {
 
   test('a file that a crash left without a row goes', async () => {
     fs.writeFileSync(`${getAttachmentDirectory(services.files)}/stray.png`, '');
+    jest.setSystemTime(Date.now() + ORPHAN_GRACE_PERIOD_MS);
     await launchTwice();
     expect(listFiles()).toEqual([]);
+  });
+
+  test('the directory is not listed again within the grace period', async () => {
+    const readDirectory = jest.spyOn(services.files, 'readDirectory');
+    await attachments.start();
+    expect(readDirectory).not.toHaveBeenCalled();
   });
 
   test('an attachment that sync delivered ahead of its block stays', async () => {

@@ -1,4 +1,5 @@
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {isCheckable} from '../../editor/block_content';
 import {MAX_FONT_SCALE} from '../../theme/tokens';
 import {Text} from '../controls/text';
 import {useBlockScale} from './block_scale';
@@ -30,7 +31,7 @@ export function BlockMarker({block, ordinal, onToggle}) {
   };
   return (
     <View style={[styles.marker, size]}>
-      {block.type === 'checklist' || block.type === 'task' ? (
+      {isCheckable(block) ? (
         <Checkbox block={block} onToggle={onToggle} />
       ) : (
         <Text

@@ -45,7 +45,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: 10,
   },
-  side: {flex: 1, minWidth: 96, alignItems: 'flex-start'},
+  // The buttons keep their width at large text sizes, and the title shrinks.
+  side: {flexGrow: 1, minWidth: 104, alignItems: 'flex-start'},
   trailingSide: {alignItems: 'flex-end'},
   title: {flexShrink: 1},
 });

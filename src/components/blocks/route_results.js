@@ -1,54 +1,57 @@
 // Navigation params must be serializable, so a route that returns a result
-// receives the id of its resolver.
+// receives the id of its callbacks.
 import {
   useNavigation,
   usePreventRemove,
   useRoute,
 } from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useServices} from '../hooks/use_services';
+import {useConfirmDiscard} from '../hooks/use_confirm_discard';
 
-const resolvers = new Map();
+const requests = new Map();
 let lastRequestId = 0;
 
-/** Opens a route that calls useRouteResult. Resolves with its result, or null when it is dismissed. */
-export function navigateForResult(navigation, routeName, params) {
+/**
+ * Opens a route that calls useRouteResult. Resolves with its result, or null
+ * when it is dismissed. `onDraftChange(draft)` receives the unfinished work,
+ * and null once there is none or it was discarded.
+ */
+export function navigateForResult(navigation, name, params, onDraftChange) {
   lastRequestId += 1;
   const requestId = lastRequestId;
-  navigation.navigate(routeName, {...params, requestId});
-  return new Promise(resolve => resolvers.set(requestId, resolve));
+  navigation.navigate(name, {...params, requestId});
+  return new Promise(resolve =>
+    requests.set(requestId, {resolve, onDraftChange}),
+  );
 }
 
 /**
- * Returns `closeWithResult(result)`. While `hasChanges`, every other way out of
- * the screen first asks `discardTitle`.
+ * Returns `closeWithResult(result)`. `draft` is the memoized unfinished work, or
+ * null. While there is one, every other way out first asks `discardTitle`.
  */
-export function useRouteResult({hasChanges, discardTitle}) {
-  const {t} = useTranslation();
-  const {dialogs} = useServices();
+export function useRouteResult({draft, discardTitle}) {
   const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
   const {requestId} = useRoute().params;
   const resultRef = useRef(null);
 
+  useEffect(() => {
+    requests.get(requestId)?.onDraftChange(draft);
+  }, [draft, requestId]);
+
   useEffect(
     () => () => {
-      resolvers.get(requestId)?.(resultRef.current);
-      resolvers.delete(requestId);
+      requests.get(requestId)?.resolve(resultRef.current);
+      requests.delete(requestId);
     },
     [requestId],
   );
 
-  const confirmDiscard = () =>
-    dialogs.confirm({
-      title: discardTitle,
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
-
-  usePreventRemove(hasChanges, async ({data}) => {
-    if (resultRef.current || (await confirmDiscard())) {
+  usePreventRemove(draft !== null, async ({data}) => {
+    if (resultRef.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard(discardTitle)) {
+      requests.get(requestId)?.onDraftChange(null);
       navigation.dispatch(data.action);
     }
   });

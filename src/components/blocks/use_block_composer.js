@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatFileSize} from '../../i18n/formatting';
 import {isStorageFullError} from '../../utils/errors';
@@ -27,15 +27,20 @@ const COMPOSERS = {
           requiredMessage: t('blocks.file.nameRequired'),
         })
       : attachments.attachFile(documentId),
-  drawing: ({navigation, documentId, content}) =>
-    navigateForResult(navigation, 'Drawing', {
-      documentId,
-      strokes: content?.strokes ?? [],
-    }),
-  formula: ({navigation, content}) =>
-    navigateForResult(navigation, 'FormulaEditor', {
-      latex: content?.text ?? '',
-    }),
+  drawing: ({navigation, documentId, content, draft, onDraftChange}) =>
+    navigateForResult(
+      navigation,
+      'Drawing',
+      {documentId, strokes: content?.strokes ?? [], draft},
+      onDraftChange,
+    ),
+  formula: ({navigation, content, draft, onDraftChange}) =>
+    navigateForResult(
+      navigation,
+      'FormulaEditor',
+      {latex: content?.text ?? '', draft},
+      onDraftChange,
+    ),
   docLink: async ({documentId}) => {
     const target = await showSheet('documentPicker', {excludedId: documentId});
     return target && {targetId: target.id, text: target.displayTitle};
@@ -60,33 +65,27 @@ function describeFailure(error, t) {
 }
 
 /**
- * Returns `composeBlock(type, {documentId})` and `editBlock(block)` for the
- * embed types. Both resolve with `{type, content}`, which the caller stores, or
- * with null after a cancel or a failure, which is shown here.
+ * Returns `composeBlock({type, documentId, content?, draft?, onDraftChange})`,
+ * which creates an embed or edits the one with `content`. It resolves with
+ * `{type, content}`, which the caller stores, or with null after a cancel or a
+ * failure, which is shown here. A drawing or formula resumes from `draft`, the
+ * last value that it gave `onDraftChange`.
  */
 export function useBlockComposer() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {attachments, toast} = useStore();
-  return useMemo(() => {
-    async function runComposer({type, documentId, content}) {
+  return useCallback(
+    async ({type, ...request}) => {
       try {
-        const fields = await COMPOSERS[type]({
-          attachments,
-          navigation,
-          t,
-          documentId,
-          content,
-        });
-        return fields ? {type, content: {...content, ...fields}} : null;
+        const context = {attachments, navigation, t};
+        const fields = await COMPOSERS[type]({...context, ...request});
+        return fields ? {type, content: {...request.content, ...fields}} : null;
       } catch (error) {
         toast.show({message: describeFailure(error, t)});
         return null;
       }
-    }
-    return {
-      composeBlock: (type, {documentId}) => runComposer({type, documentId}),
-      editBlock: runComposer,
-    };
-  }, [attachments, navigation, t, toast]);
+    },
+    [attachments, navigation, t, toast],
+  );
 }

@@ -5,44 +5,35 @@ const ROW_MARGIN = 4;
 const INITIAL_RANGE = {first: 0, last: 8};
 
 /**
- * Tracks which `rows` of a FlatList are on screen or within ROW_MARGIN rows of
- * it. `nearbyBlockIds` is an observable set, so scrolling re-renders only the
- * blocks that enter or leave it. Both returned values are stable.
+ * Tracks which of `blockIds` are within ROW_MARGIN rows of the indexes last given
+ * to `setVisibleRange(first, last)`. `nearbyBlockIds` is an observable set, so
+ * scrolling re-renders only the blocks that enter or leave it. Both are stable.
  */
-export function useNearbyBlocks(rows) {
+export function useNearbyBlocks(blockIds) {
   const [nearbyBlockIds] = useState(() => observable.set([], {deep: false}));
-  const state = useRef({rows, range: INITIAL_RANGE}).current;
+  const state = useRef({blockIds, ...INITIAL_RANGE}).current;
 
-  const updateIds = useCallback(() => {
-    const {first, last} = state.range;
-    const ids = state.rows
-      .slice(Math.max(0, first - ROW_MARGIN), last + ROW_MARGIN + 1)
-      .map(row => row.id);
-    runInAction(() => {
-      [...nearbyBlockIds]
-        .filter(id => !ids.includes(id))
-        .forEach(id => nearbyBlockIds.delete(id));
-      ids.forEach(id => nearbyBlockIds.add(id));
-    });
-  }, [nearbyBlockIds, state]);
-
-  useLayoutEffect(() => {
-    state.rows = rows;
-    updateIds();
-  }, [rows, state, updateIds]);
-
-  const onViewableItemsChanged = useCallback(
-    ({viewableItems}) => {
-      if (viewableItems.length > 0) {
-        state.range = {
-          first: viewableItems[0].index,
-          last: viewableItems.at(-1).index,
-        };
-        updateIds();
-      }
+  const setVisibleRange = useCallback(
+    (first, last) => {
+      Object.assign(state, {first, last});
+      const ids = state.blockIds.slice(
+        Math.max(0, first - ROW_MARGIN),
+        last + ROW_MARGIN + 1,
+      );
+      runInAction(() => {
+        [...nearbyBlockIds]
+          .filter(id => !ids.includes(id))
+          .forEach(id => nearbyBlockIds.delete(id));
+        ids.forEach(id => nearbyBlockIds.add(id));
+      });
     },
-    [state, updateIds],
+    [nearbyBlockIds, state],
   );
 
-  return {nearbyBlockIds, onViewableItemsChanged};
+  useLayoutEffect(() => {
+    state.blockIds = blockIds;
+    setVisibleRange(state.first, state.last);
+  }, [blockIds, setVisibleRange, state]);
+
+  return {nearbyBlockIds, setVisibleRange};
 }

@@ -1,11 +1,12 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
+import {useRoute} from '@react-navigation/native';
+import {usePushRoute} from './use_push_route';
 
 /** Returns `openDocument({id, deletedAt})`, which stays in the Editor or else opens Reader. */
 export function useOpenDocument() {
-  const navigation = useNavigation();
+  const pushRoute = usePushRoute();
   const isEditing = useRoute().name === 'Editor';
   return ({id, deletedAt}) =>
-    navigation.push(isEditing && !deletedAt ? 'Editor' : 'Reader', {
+    pushRoute(isEditing && !deletedAt ? 'Editor' : 'Reader', {
       documentId: id,
     });
 }

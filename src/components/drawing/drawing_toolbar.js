@@ -13,7 +13,7 @@ const TOOLS = [
 // Eight targets and the border.
 const SINGLE_ROW_WIDTH = 8 * MIN_TOUCH_TARGET + 2;
 
-/** `onUndo` and `onRedo` are null when there is no step to apply. The groups wrap on a narrow screen. */
+/** `onUndo` and `onRedo` are null when there is no step to apply. On a narrow screen the colors take a second row. */
 export function DrawingToolbar({
   tool,
   color,
@@ -24,9 +24,24 @@ export function DrawingToolbar({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const minWidth = Math.min(SINGLE_ROW_WIDTH, useWindowDimensions().width - 4);
+  const isSingleRow = useWindowDimensions().width >= SINGLE_ROW_WIDTH + 4;
+  const colorGroup = (
+    <View role="radiogroup" style={styles.group}>
+      {PEN_COLORS.map(({name, value}) => (
+        <ColorSwatch
+          key={name}
+          color={value}
+          label={t(`blocks.drawing.colors.${name}`)}
+          isSelected={tool === 'pen' && color === value}
+          onPress={() => onSelectColor(value)}
+        />
+      ))}
+    </View>
+  );
   return (
-    <View role="toolbar" style={[styles.bar, {minWidth}]}>
+    <View
+      role="toolbar"
+      style={[styles.bar, isSingleRow ? styles.singleRow : styles.twoRows]}>
       <View role="radiogroup" style={styles.group}>
         {TOOLS.map(({name, icon}) => (
           <IconButton
@@ -41,17 +56,7 @@ export function DrawingToolbar({
           />
         ))}
       </View>
-      <View role="radiogroup" style={styles.group}>
-        {PEN_COLORS.map(({name, value}) => (
-          <ColorSwatch
-            key={name}
-            color={value}
-            label={t(`blocks.drawing.colors.${name}`)}
-            isSelected={tool === 'pen' && color === value}
-            onPress={() => onSelectColor(value)}
-          />
-        ))}
-      </View>
+      {isSingleRow && colorGroup}
       <View style={styles.group}>
         <IconButton
           icon="undo-2"
@@ -66,14 +71,13 @@ export function DrawingToolbar({
           onPress={onRedo}
         />
       </View>
+      {!isSingleRow && colorGroup}
     </View>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
   bar: {
-    width: '100%',
-    maxWidth: 440,
     alignSelf: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -84,6 +88,8 @@ const useStyles = createStyles(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  singleRow: {width: '100%', minWidth: SINGLE_ROW_WIDTH, maxWidth: 440},
+  twoRows: {width: 5 * MIN_TOUCH_TARGET, justifyContent: 'center'},
   group: {flexDirection: 'row'},
   selectedTool: {borderRadius: RADIUS.pill, backgroundColor: colors.accentSoft},
 }));

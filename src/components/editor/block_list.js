@@ -68,8 +68,8 @@ export const BlockList = observer(function BlockList({
   function handleViewportLayout({nativeEvent: {layout}}) {
     const hasShrunk = layout.height < scroller.viewportHeight;
     scroller.viewportHeight = layout.height;
-    if (hasShrunk && view.focusedId) {
-      scroller.revealRow(view.focusedId);
+    if (hasShrunk && handleId) {
+      scroller.revealRow(handleId);
     }
   }
 
@@ -143,7 +143,7 @@ export const BlockList = observer(function BlockList({
         <Pressable
           role="button"
           aria-label={t('editor.continueWriting')}
-          style={styles.tail}
+          style={styles.endArea}
           onPress={range ? view.clearRange : continueWriting}
         />
       </KeyboardAwareScrollView>
@@ -162,5 +162,5 @@ const styles = StyleSheet.create({
   container: {flex: 1},
   content: {flexGrow: 1},
   header: {paddingBottom: 6},
-  tail: {flexGrow: 1, minHeight: 180},
+  endArea: {flexGrow: 1, minHeight: 180},
 });

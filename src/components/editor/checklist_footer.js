@@ -40,8 +40,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 16,
-    paddingLeft: 34,
+    marginLeft: 34,
     marginTop: -4,
   },
-  button: {minHeight: MIN_TOUCH_TARGET, justifyContent: 'center'},
+  button: {
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
+  },
 });

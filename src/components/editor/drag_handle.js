@@ -3,20 +3,25 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {scheduleOnRN} from 'react-native-worklets';
-import {MIN_TOUCH_TARGET, RADIUS, SCREEN_PADDING} from '../../theme/tokens';
+import {MIN_TOUCH_TARGET, RADIUS} from '../../theme/tokens';
 import {Icon} from '../controls/icon';
 import {createStyles} from '../hooks/use_theme';
 
+// Below the distance at which a ScrollView takes the touch.
+const MIN_DRAG_DISTANCE = 4;
 const MOVE_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
-/**
- * The grip that reorders a row. Beside text being edited it stays within the
- * margin; `isProminent` gives it a full target. `onMove(direction)` serves screen readers.
- */
+// The target extends upward: the next row would cover it, and a zIndex would
+// reorder the native views, which blurs the input.
+const TARGET_OVERHANG = 14;
+const GRIP_HEIGHT = 24;
+
+/** The grip that reorders a row. A tap calls `onPress(blockId)`, and `onMove(direction)` serves screen readers. */
 export function DragHandle({
   blockId,
   dragHandlers,
   isProminent,
+  onPress,
   onMove,
   style,
 }) {
@@ -24,19 +29,21 @@ export function DragHandle({
   const styles = useStyles();
   const {translationY, startDrag, finishDrag} = dragHandlers;
 
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('blockDrag')
-        .minDistance(2)
-        .onStart(event => {
-          translationY.set(event.translationY);
-          scheduleOnRN(startDrag, blockId);
-        })
-        .onUpdate(event => translationY.set(event.translationY))
-        .onEnd((event, isSuccess) => scheduleOnRN(finishDrag, isSuccess)),
-    [blockId, finishDrag, startDrag, translationY],
-  );
+  const gesture = useMemo(() => {
+    const pan = Gesture.Pan()
+      .withTestId('blockDrag')
+      .minDistance(MIN_DRAG_DISTANCE)
+      .onStart(event => {
+        translationY.set(event.translationY);
+        scheduleOnRN(startDrag, blockId);
+      })
+      .onUpdate(event => translationY.set(event.translationY))
+      .onEnd((event, isSuccess) => scheduleOnRN(finishDrag, isSuccess));
+    const tap = Gesture.Tap()
+      .withTestId('blockTap')
+      .onStart(() => scheduleOnRN(onPress, blockId));
+    return Gesture.Race(pan, tap);
+  }, [blockId, finishDrag, onPress, startDrag, translationY]);
   useEffect(() => () => finishDrag(false), [finishDrag]);
 
   return (
@@ -50,11 +57,11 @@ export function DragHandle({
           onMove(nativeEvent.actionName === 'increment' ? -1 : 1)
         }
         collapsable={false}
-        style={[styles.target, isProminent && styles.prominentTarget, style]}>
-        <View style={isProminent ? styles.tile : styles.grip}>
+        style={[styles.target, style]}>
+        <View style={[styles.grip, isProminent && styles.prominentGrip]}>
           <Icon
             name="grip-vertical"
-            size={isProminent ? 18 : 15}
+            size={15}
             color={isProminent ? 'onAccent' : 'textSecondary'}
           />
         </View>
@@ -66,19 +73,19 @@ export function DragHandle({
 const useStyles = createStyles(({colors}) => ({
   target: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
+    top: -TARGET_OVERHANG,
     right: 0,
-    width: SCREEN_PADDING + 6,
-    maxHeight: MIN_TOUCH_TARGET,
-    alignItems: 'center',
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+  },
+  grip: {
+    height: GRIP_HEIGHT,
     justifyContent: 'center',
+    marginRight: 2,
+    paddingHorizontal: 1,
+    borderRadius: RADIUS.control / 2,
   },
-  prominentTarget: {width: MIN_TOUCH_TARGET + 12},
-  grip: {marginLeft: 4, opacity: 0.6},
-  tile: {
-    padding: 5,
-    borderRadius: RADIUS.control - 2,
-    backgroundColor: colors.accent,
-  },
+  prominentGrip: {backgroundColor: colors.accent},
 }));

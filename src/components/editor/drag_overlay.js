@@ -6,7 +6,7 @@ import {Text} from '../controls/text';
 import {createStyles} from '../hooks/use_theme';
 import {describeBlock} from './block_options';
 
-// The card rides above the finger, clear of the drop line.
+// The card is offset upward, so that it covers neither the finger nor the drop line.
 const CARD_OFFSET = 52;
 
 /** The line where dragged blocks will land, and a card for them that follows the finger. */

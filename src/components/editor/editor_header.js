@@ -1,8 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {TITLE_ID} from '../../editor/block_sequence';
 import {clearCompleted, uncheckAll} from '../../editor/checklist_commands';
+import {usePushRoute} from '../blocks/use_push_route';
 import {IconButton} from '../controls/icon_button';
 import {MenuButton} from '../controls/menu_button';
 import {ScreenHeader} from '../header/screen_header';
@@ -24,7 +24,7 @@ export const EditorHeader = observer(function EditorHeader({
   onDelete,
 }) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const pushRoute = usePushRoute();
   const {editor, toast} = useStore();
   const {editTags, toggleFavorite, move, duplicate} = useDocumentActions();
   const placeOnDay = usePlaceOnDay();
@@ -32,13 +32,12 @@ export const EditorHeader = observer(function EditorHeader({
   const {document, documentId, view} = session;
   const hasCompleted = useComputed(hasCompletedItems, session);
 
-  // The actions that read the stored text wait for the drafts themselves.
-  const withoutKeyboard = action => () => {
+  // Hides the keyboard first. An action that reads the stored text flushes the drafts itself.
+  const bindAction = action => () => {
     actions.hideKeyboard();
     action(session.document);
   };
-  const openRoute = name =>
-    withoutKeyboard(() => navigation.navigate(name, {documentId}));
+  const bindRoute = name => bindAction(() => pushRoute(name, {documentId}));
 
   const copyText = () =>
     runAction(async () => {
@@ -57,14 +56,14 @@ export const EditorHeader = observer(function EditorHeader({
     ...fields,
   });
   const items = [
-    createItem('tags', 'tag', withoutKeyboard(editTags)),
-    createItem('placeOnDay', 'calendar', withoutKeyboard(placeOnDay)),
-    createItem('move', 'folder-input', withoutKeyboard(move)),
-    createItem('duplicate', 'copy', withoutKeyboard(duplicate)),
+    createItem('tags', 'tag', bindAction(editTags)),
+    createItem('placeOnDay', 'calendar', bindAction(placeOnDay)),
+    createItem('move', 'folder-input', bindAction(move)),
+    createItem('duplicate', 'copy', bindAction(duplicate)),
     createItem(
       'export',
       'share',
-      withoutKeyboard(() => showSheet('export', {documentId})),
+      bindAction(() => showSheet('export', {documentId})),
     ),
     createItem('copyText', 'clipboard', copyText),
     createItem('selectBlocks', 'square-dashed', () =>
@@ -77,7 +76,7 @@ export const EditorHeader = observer(function EditorHeader({
     hasCompleted &&
       createItem('uncheckAll', 'square', () => session.runCommand(uncheckAll)),
     createItem('completedItems', 'check-check', actions.showCompletedItems),
-    createItem('delete', 'trash-2', withoutKeyboard(onDelete), {
+    createItem('delete', 'trash-2', bindAction(onDelete), {
       isDestructive: true,
     }),
   ];
@@ -87,12 +86,12 @@ export const EditorHeader = observer(function EditorHeader({
       <IconButton
         icon="book-open"
         label={t('editor.read')}
-        onPress={openRoute('Reader')}
+        onPress={bindRoute('Reader')}
       />
       <IconButton
         icon="presentation"
         label={t('editor.present')}
-        onPress={openRoute('Presenter')}
+        onPress={bindRoute('Presenter')}
       />
       <IconButton
         icon="star"

@@ -5,7 +5,6 @@ import {isTextBlock} from '../../editor/block_content';
 import {CONTENT_COLUMN} from '../../theme/tokens';
 import {EmbedBlock} from '../blocks/embed_block';
 import {createStyles} from '../hooks/use_theme';
-
 import {ConflictBar} from '../sync/conflict_bar';
 import {describeBlock} from './block_options';
 import {ChecklistFooter} from './checklist_footer';
@@ -62,7 +61,6 @@ export const EditorRow = observer(function EditorRow({
             onLongPress={() => actions.selectBlock(blockId)}
           />
         )}
-
         {Boolean(block.content.conflictOf) && <ConflictBar block={block} />}
         {summary && <ChecklistFooter summary={summary} actions={actions} />}
       </View>
@@ -85,6 +83,7 @@ export const EditorRow = observer(function EditorRow({
           blockId={blockId}
           dragHandlers={dragHandlers}
           isProminent={isSelecting}
+          onPress={isSelecting ? actions.extendSelection : actions.selectBlock}
           onMove={actions.moveTargets}
           style={block.type === 'heading' && styles.headingHandle}
         />
@@ -95,6 +94,6 @@ export const EditorRow = observer(function EditorRow({
 
 const useStyles = createStyles(({colors}) => ({
   selected: {backgroundColor: `${colors.accent}26`},
-  headingHandle: {top: 10},
+  headingHandle: {marginTop: 12},
   highlighted: {backgroundColor: colors.highlight},
 }));

@@ -3,10 +3,10 @@ import {TITLE_ID} from '../../editor/block_sequence';
 import {RowGeometry} from '../../editor/row_geometry';
 
 const REVEAL_MARGIN = 16;
-const LAYOUT_REST_MS = 300;
+const LAYOUT_IDLE_TIMEOUT_MS = 300;
 const MAX_CORRECTION_COUNT = 6;
 
-// Estimates err low, which mounts a few rows too many and never leaves a gap.
+// An underestimate mounts a few rows too many, and never leaves a gap.
 function estimateHeight(block) {
   return isTextBlock(block)
     ? 32 + 24 * Math.floor(block.content.text.length / 90)
@@ -77,7 +77,7 @@ export class ListScroller {
     cancelAnimationFrame(this.frame);
   };
 
-  // Rows that mount around the target shift it, so a reveal repeats until the layout rests.
+  // Rows that mount around the target shift it, so a reveal repeats until the layout is stable.
   scheduleReveal = () => {
     const {target} = this;
     if (!target) {
@@ -89,10 +89,21 @@ export class ListScroller {
       this.scrollTo(this.getRevealOffset(target));
       target.correctionCount += 1;
       const delayMs =
-        target.correctionCount < MAX_CORRECTION_COUNT ? LAYOUT_REST_MS : 0;
-      this.timer = setTimeout(this.stopReveal, delayMs);
+        target.correctionCount < MAX_CORRECTION_COUNT
+          ? LAYOUT_IDLE_TIMEOUT_MS
+          : 0;
+      this.timer = setTimeout(() => this.finishReveal(target), delayMs);
     });
   };
+
+  // The keyboard-aware scroll view measures an input when its text or size
+  // changes, and not when it moves. It also knows the caret within a tall row.
+  finishReveal({blockId}) {
+    this.stopReveal();
+    if (blockId === this.view.focusedId) {
+      this.scrollView?.assureFocusedInputVisible?.();
+    }
+  }
 
   getRevealOffset({blockId, isCentered}) {
     const index = this.geometry.ids.indexOf(blockId);

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {toggleChecked} from '../../editor/checklist_commands';
 import {InlineSpans} from '../blocks/inline_spans';
 import {TextBlockFrame} from '../blocks/text_block_frame';
@@ -28,8 +29,10 @@ export function TextRow({
     t,
     content.level > 1 ? `heading${content.level}` : type,
   );
-  const isParagraph = type === 'paragraph';
-  const paragraphPlaceholder = isOnlyRow ? t('editor.placeholder') : undefined;
+  const placeholders = {
+    heading: typeLabel,
+    paragraph: isOnlyRow ? t('editor.placeholder') : undefined,
+  };
 
   return (
     <TextBlockFrame
@@ -43,19 +46,16 @@ export function TextRow({
         session={session}
         block={block}
         isFocused={isFocused}
-        textStyle={textStyle}
+        textStyle={[textStyle, styles.text]}
         aria-label={t('editor.text')}
-        accessibilityHint={isParagraph ? undefined : typeLabel}
-        placeholder={
-          type === 'heading'
-            ? typeLabel
-            : isParagraph
-              ? paragraphPlaceholder
-              : undefined
-        }
+        accessibilityHint={type === 'paragraph' ? undefined : typeLabel}
+        placeholder={placeholders[type]}
         {...(type === 'code' && CODE_INPUT_PROPS)}>
         <InlineSpans block={block} showsMarkers />
       </EditorInput>
     </TextBlockFrame>
   );
 }
+
+// The margin keeps the end of a line mostly clear of the DragHandle's target.
+const styles = StyleSheet.create({text: {marginRight: 10}});

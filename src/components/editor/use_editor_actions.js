@@ -1,113 +1,86 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {
-  deleteBlocks,
-  insertBlock,
-  moveBlocks,
-  replaceBlock,
-  updateContent,
-} from '../../editor/block_commands';
+import {insertBlock, updateContent} from '../../editor/block_commands';
 import {isTextBlock, mergeContent} from '../../editor/block_content';
 import {clearCompleted} from '../../editor/checklist_commands';
-import {getLinkDraft, insertLink} from '../../editor/format_commands';
-import {useBlockComposer} from '../blocks/use_block_composer';
-import {useSafeAction} from '../hooks/use_safe_action';
-import {useStore} from '../hooks/use_store';
+import {getLinkDraft, insertLink} from '../../editor/link_commands';
 import {showSheet} from '../sheets/show_sheet';
-import {describeBlock} from './block_options';
+import {useEmbedComposer} from './use_embed_composer';
+import {useSelectionActions} from './use_selection_actions';
 
 /** Returns the editor's actions that involve a sheet, a picker or the clipboard. The object is stable. */
 export function useEditorActions(session) {
   const {t} = useTranslation();
-  const {editor, toast} = useStore();
-  const {composeBlock, editBlock} = useBlockComposer();
-  const runAction = useSafeAction();
+  const composeEmbed = useEmbedComposer(session);
+  const selectionActions = useSelectionActions(session);
 
   return useMemo(() => {
-    const {view, documentId} = session;
+    const {view} = session;
 
+    /** Returns a function that gives the caret back. */
     function hideKeyboard() {
+      const {hasFocus} = view;
       view.releaseFocus();
       Keyboard.dismiss();
+      return () =>
+        hasFocus && view.selection && view.requestCaret(view.selection);
     }
 
-    /** Runs `prompt` without the keyboard, and gives the caret back afterwards. */
-    async function promptUser(prompt) {
-      const {hasFocus} = view;
-      hideKeyboard();
-      const result = await prompt();
-      if (hasFocus && view.selection) {
-        view.requestCaret(view.selection);
-      }
+    async function promptUser(sheetName, props) {
+      const restoreCaret = hideKeyboard();
+      const result = await showSheet(sheetName, props);
+      restoreCaret();
       return result;
     }
 
-    const composeDraft = option =>
-      isTextBlock(option)
-        ? {
-            type: option.type,
-            content: mergeContent({text: ''}, {level: option.level}),
-          }
-        : composeBlock(option.type, {documentId});
-
-    /** Adds a block of `option` at the caret; without one, asks which. */
-    async function addBlock({option, triggerText} = {}) {
-      const anchorId = view.focusedId;
-      async function chooseDraft() {
-        const chosen = option ?? (await showSheet('blockChooser'));
-        return chosen && composeDraft(chosen);
+    /** Resolves to false when the composer of an embed was cancelled. */
+    function insertOption({type, level}, position) {
+      if (!isTextBlock({type})) {
+        return composeEmbed({type, ...position});
       }
-      const draft =
-        option && isTextBlock(option)
-          ? composeDraft(option)
-          : await promptUser(chooseDraft);
-      if (draft) {
-        session.runCommand(insertBlock, draft, {anchorId, triggerText});
-      }
+      const content = mergeContent({text: ''}, {level});
+      return session.runCommand(insertBlock, {type, content}, position);
     }
 
-    const copyTargets = () =>
-      runAction(async () => {
-        const blocks = view.targetIds.map(id => view.blocks.get(id));
-        await editor.clipboard.copyBlocks({
-          documentId,
-          blocks,
-          fallbackText: describeBlock(t, blocks[0]),
-        });
-        toast.show({message: t('editor.copied')});
-        return true;
-      });
+    function openComposer(request) {
+      hideKeyboard();
+      return composeEmbed(request);
+    }
 
     return {
+      ...selectionActions,
       hideKeyboard,
-      addBlock,
+      openComposer,
 
-      async addLink() {
-        const draft = getLinkDraft(session.getState());
-        const link = await promptUser(() => showSheet('inlineLink', draft));
+      /** Adds a block of `option` at the caret; without one, asks which. */
+      async addBlock({option, triggerText} = {}) {
+        const position = {anchorId: view.focusedId, triggerText};
+        if (option && isTextBlock(option)) {
+          insertOption(option, position);
+          return;
+        }
+        const restoreCaret = hideKeyboard();
+        const chosen = option ?? (await showSheet('blockChooser'));
+        if (!chosen || !(await insertOption(chosen, position))) {
+          restoreCaret();
+        }
+      },
+
+      async editLink() {
+        const link = await promptUser('inlineLink', getLinkDraft(view));
         if (link && view.selection) {
           session.runCommand(insertLink, link);
         }
       },
 
-      async editEmbed(blockId) {
-        hideKeyboard();
-        const draft = await editBlock({
-          ...view.blocks.get(blockId),
-          documentId,
-        });
-        if (draft && !session.runCommand(replaceBlock, blockId, draft)) {
-          // Sync deleted the block meanwhile; the edit brings it back.
-          session.runCommand(insertBlock, draft, {anchorId: null});
-        }
-      },
+      editEmbed: blockId =>
+        openComposer({type: view.blocks.get(blockId).type, blockId}),
 
       async pickDueDay(blockId) {
         const day = view.blocks.get(blockId).content.dueDay ?? null;
-        const result = await promptUser(() =>
-          showSheet('dayPicker', {day, title: t('editor.dueDay')}),
-        );
+        const title = t('editor.dueDay');
+        const result = await promptUser('dayPicker', {day, title});
         if (result && result.day !== day) {
           session.runCommand(updateContent, blockId, {dueDay: result.day});
         }
@@ -119,39 +92,6 @@ export function useEditorActions(session) {
         hideKeyboard();
         showSheet('completedItems', {session});
       },
-
-      selectBlock: blockId => view.selectRange(blockId),
-
-      /** Extends the selection to a row; a press on the row that ends it drops the rest, then that row. */
-      extendSelection(blockId) {
-        const {anchorId, headId} = view.range;
-        if (blockId !== headId) {
-          view.selectRange(anchorId, blockId);
-        } else if (blockId === anchorId) {
-          view.clearRange();
-        } else {
-          view.selectRange(blockId);
-        }
-      },
-
-      moveTargets(direction) {
-        const {targetIds} = view;
-        if (session.runCommand(moveBlocks, targetIds, direction)) {
-          view.revealRow(targetIds.at(direction < 0 ? 0 : -1));
-        }
-      },
-
-      async copySelection() {
-        if (await copyTargets()) {
-          view.clearRange();
-        }
-      },
-
-      async cutSelection() {
-        if ((await copyTargets()) && view.targetIds.length > 0) {
-          session.runCommand(deleteBlocks, view.targetIds);
-        }
-      },
     };
-  }, [composeBlock, editBlock, editor, runAction, session, t, toast]);
+  }, [composeEmbed, selectionActions, session, t]);
 }

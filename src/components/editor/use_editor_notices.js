@@ -1,6 +1,7 @@
 import {reaction} from 'mobx';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getSelectionContext} from '../../editor/text_commands';
 import {formatFileSize} from '../../i18n/formatting';
 import {MAX_TEXT_BYTES, MAX_TITLE_LENGTH} from '../../utils/limits';
 import {useStore} from '../hooks/use_store';
@@ -13,7 +14,8 @@ export function useEditorNotices(session, actions) {
   useEffect(() => {
     function handleNotice({name}) {
       if (name === 'documentLink') {
-        actions.addBlock({option: {type: 'docLink'}, triggerText: '[['});
+        const triggerText = getSelectionContext(session.view).head.slice(-2);
+        actions.addBlock({option: {type: 'docLink'}, triggerText});
       } else if (name !== 'blockChooser') {
         const limits = {
           maxLength: MAX_TITLE_LENGTH,

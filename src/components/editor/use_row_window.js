@@ -37,20 +37,13 @@ export function useRowWindow(view, pinnedIds) {
   }, [scroller]);
 
   const {geometry} = scroller;
-  const rows = useMemo(() => {
-    geometry.setRows(outline.ids);
-    return outline.ids.map(id => ({id}));
-  }, [geometry, outline]);
+  useMemo(() => geometry.setRows(outline.ids), [geometry, outline]);
 
   const top = (step * height) / 2;
   const first = geometry.findIndex(top);
   const last = geometry.findIndex(top + height * 1.5);
-  const {nearbyBlockIds, onViewableItemsChanged} = useNearbyBlocks(rows);
-  useEffect(
-    () =>
-      onViewableItemsChanged({viewableItems: [{index: first}, {index: last}]}),
-    [first, last, onViewableItemsChanged],
-  );
+  const {nearbyBlockIds, setVisibleRange} = useNearbyBlocks(outline.ids);
+  useEffect(() => setVisibleRange(first, last), [first, last, setVisibleRange]);
 
   const items = geometry.getItems({
     top: top - overscan * height,

@@ -1,6 +1,7 @@
 import {reaction} from 'mobx';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {toHalfWidth} from '../../editor/half_width';
 import {filterBlockOptions} from './block_options';
 
 /**
@@ -25,9 +26,10 @@ export function useSlashChooser(session, actions) {
     blockId && blockId === view.focusedId
       ? view.getBlock(blockId).content.text
       : '';
-  const options = text.startsWith('/')
-    ? filterBlockOptions(t, text.slice(1))
-    : [];
+  const options =
+    toHalfWidth(text.charAt(0)) === '/'
+      ? filterBlockOptions(t, text.slice(1))
+      : [];
   if (options.length === 0) {
     if (blockId) {
       setBlockId(null);

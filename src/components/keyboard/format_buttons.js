@@ -7,10 +7,12 @@ import {
   getActiveStyles,
   toggleStyle,
 } from '../../editor/format_commands';
+import {findSelectedLink} from '../../editor/link_commands';
 import {LIST_TYPES} from '../../utils/block_types';
 import {MAX_LIST_INDENT} from '../../utils/limits';
 import {BLOCK_OPTIONS, getOptionLabel} from '../editor/block_options';
 import {useComputed} from '../editor/use_computed';
+import {useOpenUrl} from '../hooks/use_open_url';
 import {useStore} from '../hooks/use_store';
 import {ToolbarButton} from './toolbar_button';
 
@@ -29,7 +31,10 @@ function getCaretFormat({view}) {
   const block = view.getBlock(view.focusedId ?? TITLE_ID);
   const {level, indent = 0} = block.content;
   const activeStyles = view.hasFocus ? getActiveStyles(view) : [];
-  return {type: block.type, level, indent, activeStyles};
+  const link = view.hasFocus && findSelectedLink(view);
+  // A caret at the end of a link may still be typing it.
+  const url = link && view.selection.start < link.end ? link.url : null;
+  return {type: block.type, level, indent, activeStyles, url};
 }
 
 /** The toolbar's buttons for the format of the caret's block and text. */
@@ -39,11 +44,13 @@ export const FormatButtons = observer(function FormatButtons({
 }) {
   const {t} = useTranslation();
   const {toast} = useStore();
+  const openUrl = useOpenUrl();
   const {
     type,
     level = 0,
     indent,
     activeStyles,
+    url,
   } = useComputed(getCaretFormat, session);
   const isTitle = type === TITLE_ID;
   const runOnBlock = (command, argument) =>
@@ -86,7 +93,15 @@ export const FormatButtons = observer(function FormatButtons({
     },
   ];
 
+  const openLinkButton = {
+    icon: 'external-link',
+    color: 'accent',
+    label: t('editor.toolbar.openLink'),
+    onPress: () => openUrl(url),
+  };
+
   const buttons = [
+    ...(url ? [openLinkButton] : []),
     {
       ...describeType('heading'),
       icon: level ? `heading-${level}` : 'heading',
@@ -112,7 +127,7 @@ export const FormatButtons = observer(function FormatButtons({
       icon: 'link',
       label: t('editor.toolbar.link'),
       isDisabled: !canFormat({type}),
-      onPress: actions.addLink,
+      onPress: actions.editLink,
     },
   ];
   return buttons.map(button => (

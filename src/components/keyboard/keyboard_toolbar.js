@@ -1,14 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {BlockMenuButton} from '../editor/block_menu_button';
-import {createStyles} from '../hooks/use_theme';
 import {FormatButtons} from './format_buttons';
 import {HistoryButtons} from './history_buttons';
 import {ToolbarButton} from './toolbar_button';
+import {ToolbarScroller} from './toolbar_scroller';
 
 export function KeyboardToolbar({session, actions}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   return (
     <View role="toolbar" style={styles.toolbar}>
       <ToolbarButton
@@ -17,14 +16,9 @@ export function KeyboardToolbar({session, actions}) {
         label={t('editor.addBlock')}
         onPress={() => actions.addBlock()}
       />
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        style={styles.formats}>
+      <ToolbarScroller>
         <FormatButtons session={session} actions={actions} />
-      </ScrollView>
-      <View style={styles.divider} />
+      </ToolbarScroller>
       <HistoryButtons session={session} />
       <BlockMenuButton session={session} actions={actions} />
       <ToolbarButton
@@ -37,13 +31,11 @@ export function KeyboardToolbar({session, actions}) {
   );
 }
 
-const useStyles = createStyles(({colors}) => ({
+const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: 4,
     paddingVertical: 2,
   },
-  formats: {flex: 1},
-  divider: {width: 1, height: 24, backgroundColor: colors.border},
-}));
+});

@@ -7,6 +7,7 @@ import {Button} from '../controls/button';
 import {Text} from '../controls/text';
 import {BlockMenuButton, getTargetTraits} from '../editor/block_menu_button';
 import {useComputed} from '../editor/use_computed';
+import {useAnnouncement} from '../hooks/use_announcement';
 import {useKeyCommand} from '../hooks/use_key_command';
 import {ToolbarButton} from './toolbar_button';
 
@@ -21,7 +22,9 @@ export const SelectionToolbar = observer(function SelectionToolbar({
     getTargetTraits,
     session,
   );
+  const summary = t('editor.selectedCount', {count: view.selectedIds.length});
 
+  useAnnouncement(summary);
   useKeyCommand('escape', view.clearRange);
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
@@ -42,7 +45,7 @@ export const SelectionToolbar = observer(function SelectionToolbar({
       <View style={styles.summary}>
         <View style={styles.labels}>
           <Text variant="rowTitle" aria-live="polite">
-            {t('editor.selectedCount', {count: view.selectedIds.length})}
+            {summary}
           </Text>
           <Text variant="secondary" color="textSecondary">
             {t('editor.selectionHint')}

@@ -7,11 +7,13 @@ import {IconTile} from '../controls/icon_tile';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
 import {getOptionLabel} from '../editor/block_options';
+import {useAnnouncement} from '../hooks/use_announcement';
 import {useKeyCommand} from '../hooks/use_key_command';
 import {createStyles, useTheme} from '../hooks/use_theme';
 
 const MAX_LIST_HEIGHT = 200;
-const COLUMN_COUNT = 2;
+const MIN_OPTION_WIDTH = 150;
+const MAX_COLUMN_COUNT = 2;
 
 /**
  * The block chooser that "/" opens above the keyboard. The writer filters it by
@@ -21,7 +23,12 @@ export function SlashChooser({session, options, onChoose, onClose}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
-  const {height} = useWindowDimensions();
+  const {width, height, fontScale} = useWindowDimensions();
+  const columnCount =
+    width >= MAX_COLUMN_COUNT * MIN_OPTION_WIDTH * fontScale
+      ? MAX_COLUMN_COUNT
+      : 1;
+  useAnnouncement(t('editor.addBlock'));
   const scrollRef = useRef(null);
   const optionTops = useRef(new Map()).current;
   const [activeId, setActiveId] = useState(null);
@@ -45,8 +52,8 @@ export function SlashChooser({session, options, onChoose, onClose}) {
 
   const moveHighlight = step => () =>
     setActiveId((options[activeIndex + step] ?? activeOption).id);
-  useKeyCommand('arrowUp', moveHighlight(-COLUMN_COUNT));
-  useKeyCommand('arrowDown', moveHighlight(COLUMN_COUNT));
+  useKeyCommand('arrowUp', moveHighlight(-columnCount));
+  useKeyCommand('arrowDown', moveHighlight(columnCount));
   useKeyCommand('arrowLeft', moveHighlight(-1));
   useKeyCommand('arrowRight', moveHighlight(1));
   useKeyCommand('escape', onClose);
@@ -54,7 +61,11 @@ export function SlashChooser({session, options, onChoose, onClose}) {
   return (
     <View>
       <View style={styles.header}>
-        <Text variant="sectionTitle" role="heading" aria-live="polite">
+        <Text
+          variant="sectionTitle"
+          role="heading"
+          aria-live="polite"
+          style={styles.title}>
           {t('editor.addBlock')}
         </Text>
         <Text
@@ -87,6 +98,7 @@ export function SlashChooser({session, options, onChoose, onClose}) {
             onPress={() => onChoose(option)}
             style={[
               styles.option,
+              {width: `${100 / columnCount}%`},
               option === activeOption && styles.activeOption,
             ]}>
             <IconTile
@@ -112,6 +124,7 @@ const useStyles = createStyles(({colors}) => ({
     paddingLeft: 20,
     paddingRight: 4,
   },
+  title: {flexShrink: 1},
   hint: {flex: 1},
   options: {
     flexDirection: 'row',
@@ -120,7 +133,6 @@ const useStyles = createStyles(({colors}) => ({
     paddingBottom: 8,
   },
   option: {
-    width: `${100 / COLUMN_COUNT}%`,
     minHeight: 46,
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,10 +3,10 @@ import {useMemo} from 'react';
 import {View} from 'react-native';
 import {getListOrdinals} from '../../utils/list_ordinals';
 import {useNearbyBlocks} from '../blocks/use_nearby_blocks';
+import {LIST_PROPS} from '../controls/list_props';
 import {ReadOnlyBlock} from './read_only_block';
 
 const VIEWABILITY_CONFIG = {minimumViewTime: 0};
-const POSITION_MAINTENANCE = {disabled: true};
 
 const getBlockId = block => block.id;
 const getBlockType = block => block.type;
@@ -22,7 +22,14 @@ export function ReadOnlyBlockList({
   ...listProps
 }) {
   const ordinals = useMemo(() => getListOrdinals(blocks), [blocks]);
-  const {nearbyBlockIds, onViewableItemsChanged} = useNearbyBlocks(blocks);
+  const blockIds = useMemo(() => blocks.map(getBlockId), [blocks]);
+  const {nearbyBlockIds, setVisibleRange} = useNearbyBlocks(blockIds);
+
+  function trackViewableItems({viewableItems}) {
+    if (viewableItems.length > 0) {
+      setVisibleRange(viewableItems[0].index, viewableItems.at(-1).index);
+    }
+  }
 
   // The key keeps a recycled cell from showing the state of its previous block.
   const renderBlock = ({item}) => (
@@ -47,8 +54,8 @@ export function ReadOnlyBlockList({
       ListHeaderComponent={<View style={columnStyle}>{header}</View>}
       ListFooterComponent={<View style={columnStyle}>{footer}</View>}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={onViewableItemsChanged}
-      maintainVisibleContentPosition={POSITION_MAINTENANCE}
+      onViewableItemsChanged={trackViewableItems}
+      {...LIST_PROPS}
       {...listProps}
     />
   );

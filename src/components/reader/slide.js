@@ -9,6 +9,8 @@ import {ReadOnlyBlockList} from './read_only_block_list';
 
 const HEADING_SIZE = 28;
 const TITLE_SIZE = 32;
+// With the slide's own scale, a heading then exceeds 200% of Reader's.
+const MAX_HEADING_FONT_SCALE = 1.4;
 const LINE_HEIGHT_RATIO = 1.25;
 
 /** One slide from splitIntoSlides, which scrolls when it is long. The first shows `title`. */
@@ -31,6 +33,7 @@ export const Slide = memo(function Slide({
     <>
       <Text
         role="heading"
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         style={[
           styles.heading,
           {fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO},

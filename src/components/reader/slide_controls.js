@@ -3,12 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../controls/icon_button';
 import {ProgressBar} from '../controls/progress_bar';
 import {Text} from '../controls/text';
+import {useAnnouncement} from '../hooks/use_announcement';
 
 /** The document's title, the position among the slides, and the buttons that stand in for a swipe. */
 export function SlideControls({title, index, count, onShowSlide, style}) {
   const {t} = useTranslation();
   const position = {number: index + 1, total: count};
   const positionLabel = t('blocks.presenter.positionLabel', position);
+  useAnnouncement(positionLabel);
   return (
     <View style={style}>
       <View style={styles.row}>

@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {BlockList} from '../../components/editor/block_list';
 import {EditorHeader} from '../../components/editor/editor_header';
 import {SaveFailureBanner} from '../../components/editor/save_failure_banner';
+import {useComposerRecovery} from '../../components/editor/use_composer_recovery';
 import {useEditorActions} from '../../components/editor/use_editor_actions';
 import {useEditorNotices} from '../../components/editor/use_editor_notices';
 import {useKeyCommand} from '../../components/hooks/use_key_command';
@@ -17,6 +18,7 @@ export function EditorPage({session, openedBlockId, onDelete}) {
   const [barHeight, setBarHeight] = useState(0);
   const isFocused = useIsFocused();
   useEditorNotices(session, actions);
+  useComposerRecovery(session, actions);
   useKeyCommand('undo', session.undo, isFocused);
   useKeyCommand('redo', session.redo, isFocused);
 

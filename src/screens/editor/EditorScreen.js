@@ -1,8 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/controls/empty_state';
+import {MissingDocument} from '../../components/blocks/missing_document';
 import {QueryPlaceholder} from '../../components/controls/query_placeholder';
 import {ScreenHeader} from '../../components/header/screen_header';
 import {useStore} from '../../components/hooks/use_store';
@@ -32,7 +31,6 @@ export const EditorScreen = observer(function EditorScreen({
   navigation,
   route,
 }) {
-  const {t} = useTranslation();
   const {documentId, blockId} = route.params;
   const {moveToTrash} = useDocumentActions();
   const session = useEditorSession(documentId, !blockId);
@@ -48,7 +46,7 @@ export const EditorScreen = observer(function EditorScreen({
 
   async function deleteDocument(document) {
     isDeleting.current = true;
-    if (await moveToTrash(document)) {
+    if ((await moveToTrash(document)) && navigation.isFocused()) {
       navigation.goBack();
     } else {
       isDeleting.current = false;
@@ -71,15 +69,7 @@ export const EditorScreen = observer(function EditorScreen({
     <Screen>
       <ScreenHeader />
       {status === 'missing' ? (
-        <EmptyState
-          icon="file-x"
-          title={t('editor.missing.title')}
-          message={t('editor.missing.message')}
-          action={{
-            label: t('editor.missing.action'),
-            onPress: navigation.goBack,
-          }}
-        />
+        <MissingDocument />
       ) : (
         <QueryPlaceholder
           query={{error: status === 'failed', reload: () => session.load()}}

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {Backlinks} from '../../components/blocks/backlinks';
+import {MissingDocument} from '../../components/blocks/missing_document';
 import {EmptyState} from '../../components/controls/empty_state';
 import {IconButton} from '../../components/controls/icon_button';
 import {QueryPlaceholder} from '../../components/controls/query_placeholder';
@@ -9,14 +9,13 @@ import {ScreenHeader} from '../../components/header/screen_header';
 import {useBottomInset} from '../../components/hooks/use_bottom_inset';
 import {useStore} from '../../components/hooks/use_store';
 import {Screen} from '../../components/layout/screen';
+import {ScrollContent} from '../../components/layout/scroll_content';
 import {ReadOnlyBlockList} from '../../components/reader/read_only_block_list';
 import {ReaderHeading} from '../../components/reader/reader_heading';
 import {useReadableDocument} from '../../components/reader/use_readable_document';
 import {showSheet} from '../../components/sheets/show_sheet';
 import {CONTENT_COLUMN} from '../../theme/tokens';
 import {hasBlockContent} from '../../utils/slides';
-
-const NO_BLOCKS = [];
 
 export function ReaderScreen({navigation, route}) {
   const {t} = useTranslation();
@@ -83,33 +82,26 @@ export function ReaderScreen({navigation, route}) {
         )}
       </ScreenHeader>
       {document === undefined && <QueryPlaceholder query={query} />}
-      {document === null && (
-        <EmptyState
-          icon="file-x"
-          title={t('blocks.reader.missing')}
-          message={t('blocks.reader.missingDetail')}
-          action={{label: t('common.back'), onPress: () => navigation.goBack()}}
-        />
+      {document === null && <MissingDocument />}
+      {document && !hasContent && (
+        <ScrollContent>
+          <ReaderHeading document={document} />
+          {emptyState}
+          <Backlinks documentId={documentId} />
+        </ScrollContent>
       )}
-      {document && (
+      {hasContent && (
         <ReadOnlyBlockList
           testID="reader-blocks"
-          blocks={hasContent ? document.blocks : NO_BLOCKS}
+          blocks={document.blocks}
           isLocked={!isEditable}
           resolvesConflicts={isEditable}
           header={<ReaderHeading document={document} />}
-          footer={
-            <>
-              {!hasContent && emptyState}
-              <Backlinks documentId={documentId} />
-            </>
-          }
-          columnStyle={styles.column}
+          footer={<Backlinks documentId={documentId} />}
+          columnStyle={CONTENT_COLUMN}
           contentContainerStyle={{paddingBottom}}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({column: CONTENT_COLUMN});

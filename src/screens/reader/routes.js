@@ -4,12 +4,6 @@ const VIEWER_OPTIONS = {
   gestureEnabled: false,
   autoHideHomeIndicator: true,
 };
-// The back swipe would take strokes and caret drags that start near the edge.
-const COMPOSER_OPTIONS = {
-  isFullScreen: true,
-  animation: 'slide_from_bottom',
-  gestureEnabled: false,
-};
 
 export const READER_ROUTES = [
   {name: 'Reader', getComponent: () => require('./ReaderScreen').ReaderScreen},
@@ -22,15 +16,5 @@ export const READER_ROUTES = [
     name: 'ImageViewer',
     getComponent: () => require('./ImageViewerScreen').ImageViewerScreen,
     options: VIEWER_OPTIONS,
-  },
-  {
-    name: 'Drawing',
-    getComponent: () => require('./DrawingScreen').DrawingScreen,
-    options: COMPOSER_OPTIONS,
-  },
-  {
-    name: 'FormulaEditor',
-    getComponent: () => require('./FormulaEditorScreen').FormulaEditorScreen,
-    options: COMPOSER_OPTIONS,
   },
 ];

@@ -3,9 +3,10 @@ import {loadDocument} from '../../database/documents';
 import {loadPartialDocument} from '../../database/partial_documents';
 import {createTitleBlock, TITLE_ID} from '../../editor/block_sequence';
 import {saveDrafts} from '../../sync/save_drafts';
-import {indexById} from '../../utils/collections';
+import {indexById, splitIntoBatches} from '../../utils/collections';
 
 const FIRST_SCREEN_BLOCK_COUNT = 100;
+const WRITE_BATCH_SIZE = 500;
 const SAVE_DELAY_MS = 200;
 const RETRY_DELAY_MS = 2000;
 
@@ -13,6 +14,14 @@ const isSameBlock = (first, second) =>
   first?.type === second?.type &&
   first?.sortKey === second?.sortKey &&
   comparer.structural(first?.content, second?.content);
+
+// Text that moves between blocks is stored in its new block before it leaves
+// the old one, so that a kill between two batches loses none.
+const orderDrafts = drafts => [
+  ...drafts.filter(({base}) => !base),
+  ...drafts.filter(({base, draft}) => base && draft),
+  ...drafts.filter(({base, draft}) => base && !draft),
+];
 
 const indexStoredBlocks = ({title, blocks}) =>
   indexById([createTitleBlock(title), ...blocks]);
@@ -110,25 +119,27 @@ export class DraftSaver {
   }
 
   async writeDrafts() {
-    if (this.dirtyIds.size === 0) {
-      return;
-    }
     const drafts = [...this.dirtyIds].map(id => ({
       id,
       base: this.baseBlocks.get(id) ?? null,
       draft: this.getDraft(id),
     }));
+    const batches = splitIntoBatches(orderDrafts(drafts), WRITE_BATCH_SIZE);
+    for (const batch of batches) {
+      await this.writeBatch(batch);
+    }
+  }
+
+  async writeBatch(drafts) {
     const changed = drafts.filter(({base, draft}) => !isSameBlock(base, draft));
-    const title = {
-      base: this.baseBlocks.get(TITLE_ID).content.text,
-      draft: this.getDraft(TITLE_ID).content.text,
-    };
+    const baseTitle = this.baseBlocks.get(TITLE_ID);
+    const title = changed.find(({id}) => id === TITLE_ID)?.draft ?? baseTitle;
     if (changed.length > 0) {
       const {isMerged} = await this.database.write(
         transaction =>
           saveDrafts(transaction, {
             documentId: this.documentId,
-            title,
+            title: {base: baseTitle.content.text, draft: title.content.text},
             blocks: changed.filter(({id}) => id !== TITLE_ID),
           }),
         {origin: this.origin},

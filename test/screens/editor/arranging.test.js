@@ -67,6 +67,16 @@ test('dragging the handle moves the block', async () => {
   expect(app.services.haptics.impactCount).toBe(1);
 });
 
+test('tapping the handle selects the block', async () => {
+  await openEditor(['a', 'b']);
+  focusInput('a');
+  await advanceTime();
+  act(() => fireGestureHandler(getByGestureTestId('blockTap')));
+  await advanceTime();
+
+  expect(screen.getByRole('checkbox', {name: 'Select a'})).toBeChecked();
+});
+
 test('a selected range moves together', async () => {
   const app = await openEditor(['a', 'b', 'c']);
   await selectRange('a', 'b');

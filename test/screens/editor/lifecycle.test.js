@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {getBlocks} from '../../../src/database/blocks';
 import {getDocument, purgeDocuments} from '../../../src/database/documents';
+import {navigationRef} from '../../../src/components/layout/navigation_ref';
 import {i18n} from '../../../src/i18n/i18n';
 import {FakeBlockInput} from '../../fakes/block_input';
 import {
@@ -74,6 +75,21 @@ test('unsaved text is still there after leaving and reopening the document', asy
 
   expect(getInputTexts()).toEqual(['ab']);
   write.mockRestore();
+});
+
+test('repeated taps on Read and Present open one route while a save is pending', async () => {
+  await openEditor(['one']);
+  typeAtEnd(focusInput('one'), '!');
+  ['Read', 'Read', 'Present']
+    .map(name => screen.getByRole('button', {name}))
+    .forEach(button => fireEvent.press(button));
+  await advanceTime();
+
+  expect(navigationRef.getRootState().routes.map(({name}) => name)).toEqual([
+    'Tabs',
+    'Editor',
+    'Reader',
+  ]);
 });
 
 test('opening sets openedAt and leaves updatedAt', async () => {

@@ -23,6 +23,9 @@ describe('Markdown shortcuts', () => {
     ['- [x] ', 'checklist checked: |'],
     ['> ', 'quote: |'],
     ['```', 'code: |'],
+    ['＃\u3000', 'heading level=1: |'],
+    ['１．\u3000', 'numbered: |'],
+    ['【】 ', 'checklist: |'],
     ['2027. ', '2027. |'],
     ['#tag ', '#tag |'],
     ['a - ', 'a - |'],
@@ -47,6 +50,19 @@ describe('Markdown shortcuts', () => {
   });
 });
 
+test.each([
+  ['/', 'blockChooser'],
+  ['／', 'blockChooser'],
+  ['see [[', 'documentLink'],
+  ['见【【', 'documentLink'],
+  ['a/', undefined],
+  ['【見出し】【', undefined],
+])('typing "%s" raises the notice %s', async (keys, expected) => {
+  const session = await openLines(['|']);
+  typeKeys(session, keys);
+  expect(session.notice?.name).toBe(expected);
+});
+
 test('Tab indents a list item', async () => {
   const session = await openLines(['bullet: a|']);
   typeKeys(session, '\t');
@@ -56,6 +72,12 @@ test('Tab indents a list item', async () => {
 describe('paste', () => {
   test.each([
     ['lines become blocks', ['a|z'], 'b\r\nc\r\nd', ['ab', 'c', 'd|z']],
+    [
+      'outer newlines break the line',
+      ['a|z'],
+      '\nb\nc\n',
+      ['a', 'b', 'c', '|z'],
+    ],
     [
       'plain lines continue a list',
       ['checklist: |'],
@@ -115,6 +137,12 @@ describe('paste', () => {
       ['«tram» 28'],
       'https://example.org',
       ['[tram](https://example.org)| 28'],
+    ],
+    [
+      'a URL over part of a label retargets the whole link',
+      ['[old «tram»](https://example.com)'],
+      'https://example.org',
+      ['[old tram](https://example.org)|'],
     ],
   ])('%s', async (name, before, text, after) => {
     const session = await openLines(before);

@@ -1,10 +1,9 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {DocumentCell} from '../../cells/document_cell';
+import {EmptyState} from '../../controls/empty_state';
 import {QueryPlaceholder} from '../../controls/query_placeholder';
 import {SearchField} from '../../controls/search_field';
-import {Text} from '../../controls/text';
 import {usePagedQuery} from '../../hooks/use_paged_query';
 import {useStore} from '../../hooks/use_store';
 import {SheetList} from '../library/sheet_list';
@@ -28,11 +27,14 @@ export function DocumentPickerSheet({title, excludedId}) {
   const selectDocument = ({id, displayTitle}) => closeSheet({id, displayTitle});
 
   const emptyMessage = rows ? (
-    <Text variant="secondary" color="textSecondary" style={styles.message}>
-      {filter.trim()
-        ? t('blocks.picker.noMatch', {query: filter.trim()})
-        : t('blocks.picker.empty')}
-    </Text>
+    <EmptyState
+      icon={filter.trim() ? 'search' : 'file-symlink'}
+      title={
+        filter.trim()
+          ? t('blocks.picker.noMatch', {query: filter.trim()})
+          : t('blocks.picker.empty')
+      }
+    />
   ) : (
     <QueryPlaceholder query={query} />
   );
@@ -70,7 +72,3 @@ export function DocumentPickerSheet({title, excludedId}) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  message: {paddingVertical: 40, textAlign: 'center'},
-});

@@ -1,67 +1,17 @@
-import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {normalizeUrl} from '../../../utils/link_detection';
-import {Button} from '../../controls/button';
-import {TextField} from '../../controls/text_field';
-import {Sheet, useCloseSheet} from '../sheet';
-import {useDiscardConfirmation} from '../use_discard_confirmation';
+import {UrlFormSheet} from '../url_form_sheet';
 
-/** Resolves with the {label, url} of a link in text. */
-export function InlineLinkSheet({label: initialLabel, url: initialAddress}) {
+/** Adds a link in text, or edits the one with `url`. Resolves with {label, url}. */
+export function InlineLinkSheet({label, url}) {
   const {t} = useTranslation();
-  const closeSheet = useCloseSheet();
-  const labelInput = useRef(null);
-  const [address, setAddress] = useState(initialAddress);
-  const [label, setLabel] = useState(initialLabel);
-  const [error, setError] = useState(null);
-  const confirmClose = useDiscardConfirmation(
-    address !== initialAddress || label !== initialLabel,
-  );
-
-  function changeAddress(text) {
-    setAddress(text);
-    setError(null);
-  }
-
-  function submitLink() {
-    const url = normalizeUrl(address.trim());
-    if (url) {
-      closeSheet({label: label.trim(), url});
-    } else {
-      setError(
-        t(address.trim() ? 'links.form.invalidUrl' : 'links.form.missingUrl'),
-      );
-    }
-  }
-
   return (
-    <Sheet title={t('editor.link.title')} onRequestClose={confirmClose}>
-      <TextField
-        showsLabel
-        label={t('links.form.url')}
-        placeholder={t('links.form.urlPlaceholder')}
-        value={address}
-        onChangeText={changeAddress}
-        error={error}
-        autoFocus={initialAddress === ''}
-        autoCapitalize="none"
-        autoCorrect={false}
-        inputMode="url"
-        enterKeyHint={label ? 'done' : 'next'}
-        submitBehavior="submit"
-        onSubmitEditing={label ? submitLink : () => labelInput.current.focus()}
-      />
-      <TextField
-        ref={labelInput}
-        showsLabel
-        label={t('editor.link.label')}
-        value={label}
-        onChangeText={setLabel}
-        autoFocus={initialAddress !== ''}
-        enterKeyHint="done"
-        onSubmitEditing={submitLink}
-      />
-      <Button label={t('common.add')} onPress={submitLink} />
-    </Sheet>
+    <UrlFormSheet
+      title={t(url ? 'editor.link.editTitle' : 'editor.link.title')}
+      labelTitle={t('editor.link.label')}
+      submitLabel={t(url ? 'common.save' : 'common.add')}
+      initialUrl={url}
+      initialLabel={label}
+      onSubmit={link => link}
+    />
   );
 }

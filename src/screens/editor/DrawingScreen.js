@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -21,15 +21,15 @@ import {
 } from '../../editor/drawing_history';
 import {cropStrokes, hasSameStrokes} from '../../utils/stroke_geometry';
 
-/** Opened with navigateForResult and {documentId, strokes}. Its result is a drawing's content. */
+/** Opened with navigateForResult and {documentId, strokes, draft?}. Its result is a drawing's content. */
 export function DrawingScreen({route}) {
   const {t} = useTranslation();
   const {attachments} = useStore();
   const insets = useSafeAreaInsets();
   const runAction = useSafeAction();
-  const {documentId, strokes: initialStrokes} = route.params;
+  const {documentId, strokes: initialStrokes, draft} = route.params;
   const [history, setHistory] = useState(() =>
-    createDrawingHistory(initialStrokes),
+    createDrawingHistory(draft?.strokes ?? initialStrokes),
   );
   const [tool, setTool] = useState('pen');
   const [color, setColor] = useState(PEN_COLORS[0].value);
@@ -38,7 +38,10 @@ export function DrawingScreen({route}) {
   const {strokes, undoStack, redoStack} = history;
   const hasChanges = !hasSameStrokes(strokes, initialStrokes);
   const closeWithResult = useRouteResult({
-    hasChanges,
+    draft: useMemo(
+      () => (hasChanges ? {strokes} : null),
+      [hasChanges, strokes],
+    ),
     discardTitle: t('blocks.drawing.discardTitle'),
   });
   const handleStroke = useCallback(

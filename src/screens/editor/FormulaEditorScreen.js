@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 import {ComposerHeader} from '../../components/blocks/composer_header';
@@ -20,25 +20,28 @@ import {FONTS, RADIUS} from '../../theme/tokens';
 const PREVIEW_DELAY_MS = 200;
 const EXAMPLE_SOURCE = 'a^2 + b^2 = c^2';
 
-/** Opened with navigateForResult and {latex}. Its result is a formula's content, valid or not. */
+/** Opened with navigateForResult and {latex, draft?}. Its result is a formula's content, valid or not. */
 export function FormulaEditorScreen({route}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const initialSource = route.params.latex;
-  const [source, setSource] = useState(initialSource);
-  const [previewSource, setPreviewSource] = useState(initialSource);
+  const {latex: storedSource, draft} = route.params;
+  const [source, setSource] = useState(draft?.text ?? storedSource);
+  const [previewSource, setPreviewSource] = useState(source);
   // Set only by a symbol, and released when the input reports its next selection.
   const [forcedSelection, setForcedSelection] = useState(undefined);
   const selectionRef = useRef({
-    start: initialSource.length,
-    end: initialSource.length,
+    start: source.length,
+    end: source.length,
   });
   const inputRef = useRef(null);
   const latex = source.trim();
   const reason = useFormulaError(previewSource);
-  const hasChanges = latex !== initialSource.trim();
+  const hasChanges = latex !== storedSource.trim();
   const closeWithResult = useRouteResult({
-    hasChanges,
+    draft: useMemo(
+      () => (hasChanges ? {text: latex} : null),
+      [hasChanges, latex],
+    ),
     discardTitle: t('blocks.formula.discardTitle'),
   });
 
