@@ -1,10 +1,8 @@
 // Merges the records of a backup into the library. Nothing here deletes a record.
 import {indexById} from '../utils/collections';
-import {TRASH_RETENTION_DAYS} from '../utils/limits';
+import {getPurgeCutoff} from '../utils/trash_retention';
 import {getRecords, saveRecords, selectRecords} from './records';
 import {JSON_LIST} from './sql';
-
-const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 
 const getStoredRecords = async (reader, type, records) =>
   indexById(
@@ -40,7 +38,7 @@ export const restoreManualLinks = (transaction, links) =>
 // A trashed document whose retention has run out would be purged at the next launch.
 function renewExpiredTrash(document, now) {
   const isExpired =
-    document.deletedAt && document.deletedAt + TRASH_RETENTION_MS <= now;
+    document.deletedAt && document.deletedAt <= getPurgeCutoff(now);
   return isExpired ? {...document, deletedAt: now} : document;
 }
 

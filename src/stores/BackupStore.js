@@ -23,7 +23,7 @@ export const BackupStore = types
     outcome: null,
   }))
   .actions(self => ({
-    setState(fields) {
+    setFields(fields) {
       Object.assign(self, fields);
     },
   }))
@@ -35,17 +35,17 @@ export const BackupStore = types
     let controller = null;
 
     function enterStage(stage) {
-      self.setState({stage, fraction: 0, isCancelling: false, outcome: null});
+      self.setFields({stage, fraction: 0, isCancelling: false, outcome: null});
       return {
         signal: controller.signal,
-        onProgress: fraction => self.setState({fraction}),
+        onProgress: fraction => self.setFields({fraction}),
       };
     }
 
     async function finishJob(outcome) {
       // What cannot be removed now is removed at the next launch.
       await files.remove(workDirectory).catch(() => {});
-      self.setState({stage: 'idle', openedBackup: null, outcome});
+      self.setFields({stage: 'idle', openedBackup: null, outcome});
     }
 
     /** `job` resolves with its outcome, or after it has entered the review. */
@@ -78,19 +78,19 @@ export const BackupStore = types
           {
             ...progress,
             ...getBackupProfile(settings, files),
-            untitled: i18n.t('common.untitled'),
+            fallbackName: i18n.t('common.untitled'),
             stagingDirectory: `${workDirectory}/${database.createId()}`,
             target: path,
           },
         );
-      self.setState({stage: 'saving', fraction: 1});
+      self.setFields({stage: 'saving', fraction: 1});
       if (
         !(await pickers.saveFile({path, fileName, mime: 'application/zip'}))
       ) {
         return {kind: 'notSaved'};
       }
       await settingsStorage.setItem(STORAGE_KEY, String(createdAt));
-      self.setState({lastBackupAt: createdAt});
+      self.setFields({lastBackupAt: createdAt});
       return {kind: 'backedUp', ...summary, hasUnsavedChanges: !isFlushed};
     }
 
@@ -105,7 +105,7 @@ export const BackupStore = types
         .openBackup(services, {...progress, source: file.path, directory})
         .finally(() => files.remove(file.path));
       const isLibraryEmpty = !(await database.read(hasOwnDocuments));
-      self.setState({
+      self.setFields({
         stage: 'reviewing',
         openedBackup: {...backup, isLibraryEmpty},
       });
@@ -138,7 +138,7 @@ export const BackupStore = types
 
     return {
       async load() {
-        self.setState({
+        self.setFields({
           lastBackupAt:
             Number(await settingsStorage.getItem(STORAGE_KEY)) || null,
         });
@@ -161,7 +161,7 @@ export const BackupStore = types
         if (self.stage === 'reviewing') {
           await finishJob(null);
         }
-        self.setState({outcome: null});
+        self.setFields({outcome: null});
       },
     };
   });

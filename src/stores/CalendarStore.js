@@ -1,6 +1,5 @@
 import {getEnv, types} from 'mobx-state-tree';
 import {CalendarError} from '../api/calendar_error';
-import {deleteCachedEvent, saveCachedEvents} from '../database/cached_events';
 import {
   deleteCalendarAccount,
   listCalendarAccounts,
@@ -9,6 +8,7 @@ import {
   setCalendarVisibility,
 } from '../database/calendar_accounts';
 import {DayEntries} from './calendar/DayEntries';
+import {createEventActions} from './calendar/event_actions';
 import {createCalendarRefresher} from './calendar/refresher';
 
 const STATUSES_BY_ERROR_CODE = {
@@ -16,7 +16,7 @@ const STATUSES_BY_ERROR_CODE = {
   tokenExpired: 'expired',
 };
 
-/** Calendar accounts, the refresh of their cached events, and writes to their sources. */
+/** Calendar accounts, and the refresh of their cached events. */
 export const CalendarStore = DayEntries.named('CalendarStore')
   .props({
     accounts: types.frozen([]),
@@ -119,29 +119,10 @@ export const CalendarStore = DayEntries.named('CalendarStore')
       }
     }
 
-    async function writeEvent(provider, writeSource, writeCache) {
-      if (!self.isOnline) {
-        throw new CalendarError('offline', 'Events are read-only offline');
-      }
-      try {
-        const result = await writeSource(sources[provider]);
-        cancelRefreshers();
-        await database.write(transaction => writeCache(transaction, result));
-      } catch (error) {
-        await saveErrorStatus(provider, error);
-        throw error;
-      } finally {
-        self.invalidateCache();
-      }
-    }
-
-    const saveEvent = (provider, writeSource) =>
-      writeEvent(provider, writeSource, (transaction, event) =>
-        saveCachedEvents(transaction, provider, [event]),
-      );
-
     return {
       load: loadAccounts,
+      cancelRefreshers,
+      saveErrorStatus,
 
       async start() {
         unsubscribe = connectivity.subscribe(updateOnlineState);
@@ -230,21 +211,6 @@ export const CalendarStore = DayEntries.named('CalendarStore')
         writeAccounts(transaction =>
           setCalendarVisibility(transaction, calendar, isVisible),
         ),
-
-      /** A retry with the same `requestId` never creates a second event. */
-      createEvent: (calendar, fields, requestId) =>
-        saveEvent(calendar.provider, source =>
-          source.createEvent(calendar.id, fields, requestId),
-        ),
-
-      updateEvent: (event, changes) =>
-        saveEvent(event.provider, source => source.updateEvent(event, changes)),
-
-      deleteEvent: event =>
-        writeEvent(
-          event.provider,
-          source => source.deleteEvent(event),
-          transaction => deleteCachedEvent(transaction, event),
-        ),
     };
-  });
+  })
+  .actions(createEventActions);

@@ -6,6 +6,7 @@ import {TITLE_ID} from '../editor/block_sequence';
 import {BLOCKING_CODES, createSyncScheduler} from '../sync/sync_scheduler';
 import {isStorageFullError} from '../utils/errors';
 import {SyncError} from '../utils/sync_error';
+import {createConflictActions} from './sync/conflict_actions';
 
 const COUNT_DELAY_MS = 1000;
 
@@ -124,7 +125,7 @@ export const SyncStore = types
       countTimer = null;
       await refreshProgress();
       if (self.waitingCount > 0) {
-        scheduler.syncSoon();
+        scheduler.scheduleSync();
       }
     }
 
@@ -206,28 +207,6 @@ export const SyncStore = types
           syncNow();
         }
       },
-
-      /** Resolves a conflict copy, and returns the function that undoes it. See resolveConflict. */
-      async resolveConflict(blockId, choice) {
-        const {resolveConflict} = require('../sync/resolve_conflict');
-        const {saveDrafts} = require('../sync/save_drafts');
-        await getRoot(self).editor.flushDrafts();
-        const inverse = await database.write(transaction =>
-          resolveConflict(transaction, blockId, choice),
-        );
-        return (
-          inverse &&
-          (() =>
-            database.write(transaction => saveDrafts(transaction, inverse)))
-        );
-      },
-
-      loadConflictOriginal: block =>
-        database.read(reader =>
-          require('../sync/resolve_conflict').getConflictOriginal(
-            reader,
-            block,
-          ),
-        ),
     };
-  });
+  })
+  .actions(createConflictActions);

@@ -25,7 +25,7 @@ const DEPENDENCY_FILTERS = {
   attachment: filterReferencedAttachmentIds,
 };
 
-async function createSurvivalCheck(transaction, type, syncRecords) {
+async function createRetentionCheck(transaction, type, syncRecords) {
   const ids = syncRecords.map(syncRecord => syncRecord.id);
   const requiredIds = await DEPENDENCY_FILTERS[type]?.(transaction, ids);
   const purgedChildren = syncRecords.filter(
@@ -58,19 +58,19 @@ async function applyBatch(transaction, type) {
     BATCH_SIZE,
   );
   const storedRecords = await getRecordsById(transaction, syncRecords);
-  const isSurviving = await createSurvivalCheck(transaction, type, syncRecords);
-  const survivingIds = new Set();
+  const isRetained = await createRetentionCheck(transaction, type, syncRecords);
+  const retainedIds = new Set();
   for (const syncRecord of syncRecords) {
     const stored = storedRecords.get(syncRecord.id);
-    if (stored && isSurviving(syncRecord, getSyncedFields(type, stored))) {
-      survivingIds.add(stored.id);
+    if (stored && isRetained(syncRecord, getSyncedFields(type, stored))) {
+      retainedIds.add(stored.id);
       if (type === 'document') {
         await restorePurgedDocument(transaction, stored.id, stored);
       }
     }
   }
   const deletedIds = [...storedRecords.keys()].filter(
-    id => !survivingIds.has(id),
+    id => !retainedIds.has(id),
   );
   const deletedRecords = await deleteRecords(transaction, type, deletedIds, {
     isDirty: false,
@@ -81,7 +81,7 @@ async function applyBatch(transaction, type) {
       ...syncRecord,
       baseSnapshot: null,
       deferredDeletion: null,
-      isDirty: survivingIds.has(syncRecord.id),
+      isDirty: retainedIds.has(syncRecord.id),
     })),
   );
   return {deletedRecords, hasMore: syncRecords.length === BATCH_SIZE};
@@ -110,9 +110,9 @@ async function restoreDocumentsWithBlocks(transaction) {
 }
 
 /**
- * Applies the tombstones of a complete pull. A record survives, and is pushed
+ * Applies the tombstones of a complete pull. A record is retained, and pushed
  * again, when it holds an edit that the deleting device never saw. A document
- * that survives its purge keeps all of its children.
+ * that is retained after a purge keeps all of its children.
  */
 export async function applyDeletions(context) {
   const {database, flushDrafts} = context;

@@ -5,12 +5,12 @@ import {getRecord, saveRecords} from '../database/records';
 import {EMBED_KEYS} from './merge_block';
 import {hasSameFields} from './merge_fields';
 
-const WRITING_KEYS = ['text', ...EMBED_KEYS];
+const IDENTITY_KEYS = ['text', ...EMBED_KEYS];
 
 // Two devices that keep the same losing version derive the same id.
 const getCopyId = (originalId, {content}) =>
   createNameBasedId(
-    JSON.stringify([originalId, ...WRITING_KEYS.map(key => content[key])]),
+    JSON.stringify([originalId, ...IDENTITY_KEYS.map(key => content[key])]),
     createNameBasedId.URL,
   );
 
@@ -28,7 +28,7 @@ export async function saveConflictCopy(
   const existingCopy = await getRecord(transaction, 'block', id);
   const isRepeated =
     existingCopy !== null &&
-    hasSameFields(existingCopy.content, losingBody.content, WRITING_KEYS);
+    hasSameFields(existingCopy.content, losingBody.content, IDENTITY_KEYS);
   const content = {...losingBody.content, conflictOf: originalId};
   // A cleared item is hidden, and a conflict must be visible.
   delete content.cleared;

@@ -47,7 +47,7 @@ const EMPTY_BLOCK = {content: {}};
 const getTypeFamily = ({type}) =>
   INLINE_TEXT_TYPES.has(type) ? 'inline' : type;
 
-const hasWriting = ({content}) =>
+const hasContent = ({content}) =>
   Boolean(content.text) || EMBED_KEYS.some(key => content[key]);
 
 /**
@@ -68,7 +68,7 @@ function mergeBodiesWhole(versions) {
   }
   return {
     body: pickFields(winner, BODY_KEYS),
-    losingBody: hasWriting(loser) ? pickFields(loser, BODY_KEYS) : null,
+    losingBody: hasContent(loser) ? pickFields(loser, BODY_KEYS) : null,
   };
 }
 

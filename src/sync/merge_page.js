@@ -12,8 +12,8 @@ import {mergeRecord} from './merge_record';
 import {getRecordsById, getSyncedFields} from './record_fields';
 import {hasValidFields} from './record_validation';
 
-// A push can land and lose its response. Its write id then shows in the remote record.
-const isPendingLanded = ({pendingSnapshot}, remote) =>
+// A push can commit and lose its response. Its write id then shows in the remote record.
+const isSnapshotCommitted = ({pendingSnapshot}, remote) =>
   Boolean(pendingSnapshot) &&
   remote.writeIds.includes(pendingSnapshot.writeIds.at(-1));
 
@@ -30,8 +30,8 @@ function getLocalFields(type, id, fields, stored) {
 // Returns the new `syncRecord`, the `record` to store if it changes, and the `losingBody`.
 function mergeRemoteRecord(remote, {stored, previous = {}, isFocused, now}) {
   const {id, type, serverTag, writeIds} = remote;
-  const isLanded = isPendingLanded(previous, remote);
-  const base = isLanded
+  const isCommitted = isSnapshotCommitted(previous, remote);
+  const base = isCommitted
     ? previous.pendingSnapshot.fields
     : (previous.baseSnapshot ?? null);
   const local = getSyncedFields(type, stored);
@@ -56,7 +56,7 @@ function mergeRemoteRecord(remote, {stored, previous = {}, isFocused, now}) {
     return {
       syncRecord: {
         ...syncRecord,
-        isPurged: isLanded && previous.isPurged,
+        isPurged: isCommitted && previous.isPurged,
         ...deferral,
       },
     };

@@ -103,7 +103,7 @@ function applyResult(syncRecord, {status, serverTag, code}, stored) {
   if (status === 'missing') {
     return {...syncRecord, serverTag: null};
   }
-  // A refused snapshot did not land, so the next push can send the current version.
+  // A refused snapshot was not committed, so the next push can send the current version.
   return REFUSAL_CODES.has(code)
     ? {...syncRecord, pendingSnapshot: null}
     : syncRecord;

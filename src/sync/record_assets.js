@@ -28,7 +28,7 @@ export async function removeAttachmentFiles(files, attachments) {
 export async function attachAsset(files, record, stored) {
   if (record.type === 'attachment' && record.fields) {
     const assetPath = getAttachmentPath(files, stored);
-    // Without its file the record still travels, and other devices show the placeholder too.
+    // Without its file the record is still pushed, and other devices show the placeholder too.
     return (await files.exists(assetPath)) ? {...record, assetPath} : record;
   }
   if (getByteCount(record.fields) <= MAX_INLINE_BYTES) {
@@ -40,7 +40,7 @@ export async function attachAsset(files, record, stored) {
   return {...record, fields: {}, hasExternalFields: true, assetPath};
 }
 
-/** Returns `records` with the fields that traveled as an asset read back in. */
+/** Returns `records` with the fields that were stored as an asset read back in. */
 export async function readExternalFields(files, records) {
   const completeRecords = [];
   for (const record of records) {

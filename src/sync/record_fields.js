@@ -9,7 +9,7 @@ export const RECORD_SCHEMA_VERSION = 1;
 const getSyncedKeys = type =>
   RECORD_TYPES[type].syncedFields.filter(key => key !== 'localPath');
 
-/** Returns the fields of `record` that travel, or null for no record. */
+/** Returns the fields of `record` that sync, or null for no record. */
 export const getSyncedFields = (type, record) =>
   record
     ? Object.fromEntries(

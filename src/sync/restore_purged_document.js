@@ -1,7 +1,7 @@
 import {saveRecords} from '../database/records';
 
 /**
- * Recreates a purged document outside Trash, to hold writing that the purge did
+ * Recreates a purged document outside Trash, to hold blocks that the purge did
  * not cover. `fields` are its last known fields. The free limit does not apply.
  */
 export const restorePurgedDocument = (transaction, id, fields) =>

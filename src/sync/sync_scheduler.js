@@ -79,7 +79,7 @@ export function createSyncScheduler(runCycle) {
     },
 
     /** Schedules a cycle for an edit. After a failure, the edit waits for the retry. */
-    syncSoon() {
+    scheduleSync() {
       if (!runningCycle && failureCount === 0) {
         scheduleCycle(EDIT_DELAY_MS);
       }

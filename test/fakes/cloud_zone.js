@@ -4,7 +4,7 @@ const getStoredBytes = stored =>
   stored ? stored.payload.length + (stored.assetBase64?.length ?? 0) : 0;
 
 /** One CloudKit record zone: the latest version of each record, in the order of change. */
-export function createCloudZone(zoneId) {
+function createCloudZone(zoneId) {
   const records = new Map();
   // The id at index n made change n + 1. An entry is null once a later change replaces it.
   const changeLog = [];

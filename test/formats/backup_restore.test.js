@@ -37,17 +37,17 @@ const findDocuments = async title =>
     document => document.title === title,
   );
 
-function writeLater(callback, {clock, database} = library) {
+function writeAfterTick(callback, {clock, database} = library) {
   clock.time += 1000;
   return database.write(callback);
 }
 
 const purgeDocument = id =>
-  writeLater(transaction => purgeDocuments(transaction, [id]));
+  writeAfterTick(transaction => purgeDocuments(transaction, [id]));
 
 async function replaceText(id, index, text, device = library) {
   const {blocks} = await readDocument(id, device);
-  await writeLater(
+  await writeAfterTick(
     transaction =>
       editDocument(transaction, id, {
         savedBlocks: [{...blocks[index], content: {text}}],
@@ -71,13 +71,13 @@ describe('merging', () => {
     const backup = await createTestBackup(library);
     const {blocks} = await readDocument(id);
     await replaceText(id, 0, 'one, edited');
-    await writeLater(transaction =>
+    await writeAfterTick(transaction =>
       editDocument(transaction, id, {
         title: 'Renamed',
         deletedBlockIds: [blocks[1].id],
       }),
     );
-    await writeLater(transaction =>
+    await writeAfterTick(transaction =>
       updateDocuments(transaction, [id], {
         tags: ['new'],
         deletedAt: transaction.now,
@@ -103,7 +103,7 @@ describe('merging', () => {
       type: 'paragraph',
       content: {text: 'two'},
     };
-    await writeLater(
+    await writeAfterTick(
       transaction =>
         editDocument(transaction, id, {
           title: 'Mosses',
@@ -147,7 +147,7 @@ describe('merging', () => {
       blocks: [createAttachmentBlock('file', 'a.pdf')],
     });
     const backup = await createTestBackup(library);
-    await writeLater(transaction =>
+    await writeAfterTick(transaction =>
       deleteRecords(transaction, 'attachment', [attachments[0].id]),
     );
     await restoreTestBackup(library, backup);
@@ -162,7 +162,7 @@ describe('merging', () => {
     await replaceText(id, 0, 'one, there', otherDevice);
     const {blocks} = await readDocument(id);
     library.clock.time += DAY_MS;
-    await writeLater(async transaction => {
+    await writeAfterTick(async transaction => {
       await editDocument(transaction, id, {deletedBlockIds: [blocks[1].id]});
       await deleteRecords(transaction, 'attachment', [attachments[0].id]);
     });
@@ -172,12 +172,12 @@ describe('merging', () => {
   });
 
   test('a newer link status stays', async () => {
-    await writeLater(transaction =>
+    await writeAfterTick(transaction =>
       addManualLink(transaction, {url: 'https://example.org'}),
     );
     const backup = await createTestBackup(library);
     const [link] = await readLinks();
-    await writeLater(transaction =>
+    await writeAfterTick(transaction =>
       updateLink(transaction, link, {status: 'seen'}),
     );
     await restoreTestBackup(library, backup);
@@ -258,7 +258,7 @@ describe('a purged document', () => {
       blocks: ['see example.org', createAttachmentBlock('image', 'a.png')],
     });
     const [link] = await readLinks();
-    await writeLater(transaction =>
+    await writeAfterTick(transaction =>
       updateLink(transaction, link, {status: 'seen'}),
     );
     const index = await addDocument(library, {

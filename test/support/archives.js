@@ -101,7 +101,7 @@ export async function createTestBackup(library, options) {
   const target = `${directory}/backup.zip`;
   const summary = await writeBackup(library, {
     profile: {name: 'Mara'},
-    untitled: 'Untitled',
+    fallbackName: 'Untitled',
     stagingDirectory: `${directory}/staging`,
     target,
     onProgress: ignoreProgress,

@@ -25,7 +25,7 @@ test('concurrent requests share one cycle', async () => {
 test('continuous edits do not postpone a cycle', async () => {
   const {scheduler, startTimes} = createScheduler();
   for (let second = 0; second < 4; second += 1) {
-    scheduler.syncSoon();
+    scheduler.scheduleSync();
     await advanceSeconds(1);
   }
   expect(startTimes).toEqual([2, 4]);
@@ -43,7 +43,7 @@ test('polls while active, and not in the background', async () => {
 test('backs off after failures, whatever is edited', async () => {
   const {scheduler, startTimes} = createScheduler(new SyncError('offline'));
   await scheduler.syncNow();
-  scheduler.syncSoon();
+  scheduler.scheduleSync();
   await advanceSeconds(915);
   expect(startTimes).toEqual([0, 5, 15, 35, 75, 155, 315, 615, 915]);
 });

@@ -16,11 +16,11 @@ const MAX_PAGE_CONTENT_LENGTH = 250000;
 // iOS allows a path 1,024 bytes, which also hold the cache directory and a file name.
 const MAX_DIRECTORY_BYTES = 500;
 
-function allocateDirectories(folders, allocatePath, untitled) {
+function allocateDirectories(folders, allocatePath, fallbackName) {
   const directories = new Map();
   for (const {id, name, parentId} of flattenFolders(buildFolderTree(folders))) {
     const parentDirectory = directories.get(parentId) ?? MARKDOWN_DIRECTORY;
-    const directory = `${parentDirectory}/${sanitizeFileStem(name, untitled)}`;
+    const directory = `${parentDirectory}/${sanitizeFileStem(name, fallbackName)}`;
     const isTooLong = countStoredBytes(directory) > MAX_DIRECTORY_BYTES;
     directories.set(id, isTooLong ? parentDirectory : allocatePath(directory));
   }
@@ -44,10 +44,10 @@ function addToPages(pages, {id, contentLength}) {
  * Decides what a backup holds, without loading any document's content. Returns
  * {folders, pages: [{ids}], markdownPaths}; the last maps a document id to its file.
  */
-export async function planBackup(database, {untitled, signal}) {
+export async function planBackup(database, {fallbackName, signal}) {
   const folders = await database.read(listBackupFolders);
   const allocatePath = createPathAllocator();
-  const directories = allocateDirectories(folders, allocatePath, untitled);
+  const directories = allocateDirectories(folders, allocatePath, fallbackName);
   const markdownPaths = new Map();
   const pages = [];
   let rows = [];
@@ -65,7 +65,7 @@ export async function planBackup(database, {untitled, signal}) {
       markdownPaths.set(
         row.id,
         allocatePath(
-          `${directory}/${sanitizeFileStem(row.displayTitle, untitled)}`,
+          `${directory}/${sanitizeFileStem(row.displayTitle, fallbackName)}`,
           '.md',
         ),
       );

@@ -5,7 +5,7 @@ export const BACKUP_FORMAT = 'ribbonleaf-backup';
 export const BACKUP_VERSION = 1;
 
 export const MANIFEST_PATH = 'ribbonleaf-backup.json';
-export const DATA_DIRECTORY = 'data';
+const DATA_DIRECTORY = 'data';
 export const PROFILE_PHOTO_PATH = `${DATA_DIRECTORY}/profile-photo.jpg`;
 export const MARKDOWN_DIRECTORY = 'documents';
 export const TRASH_MARKDOWN_DIRECTORY = 'trash';

@@ -16,7 +16,7 @@ import {
 } from './record_shapes';
 
 /** `reason` is notBackup, newerVersion or damaged. */
-export class BackupError extends Error {
+class BackupError extends Error {
   constructor(reason, detail) {
     super(`Backup refused (${reason}): ${detail}`);
     this.name = 'BackupError';

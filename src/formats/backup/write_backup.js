@@ -26,7 +26,7 @@ import {serializeMarkdownCopy} from './markdown_copy';
 
 const RECORDS_PER_PAGE = 500;
 // The rest of the progress bar is compression, which reports nothing.
-const STAGING_SHARE = 0.85;
+const STAGING_FRACTION = 0.85;
 
 function createStagingWriter(files, directory) {
   const pageCounts = {folders: 0, documents: 0, links: 0};
@@ -106,7 +106,7 @@ async function stageDocuments(
       }
     }
     counts.documentCount += bundles.length;
-    onProgress((STAGING_SHARE * counts.documentCount) / markdownPaths.size);
+    onProgress((STAGING_FRACTION * counts.documentCount) / markdownPaths.size);
     await yieldToScreen();
   }
   return counts;
@@ -137,13 +137,21 @@ async function findExceededRestoreLimit(archive, path) {
  */
 export async function writeBackup(
   environment,
-  {profile, photoPath, untitled, stagingDirectory, target, signal, onProgress},
+  {
+    profile,
+    photoPath,
+    fallbackName,
+    stagingDirectory,
+    target,
+    signal,
+    onProgress,
+  },
 ) {
   const {database, services} = environment;
   const {files, archive} = services;
   const staging = createStagingWriter(files, stagingDirectory);
   const createdAt = database.getTime();
-  const plan = await planBackup(database, {untitled, signal});
+  const plan = await planBackup(database, {fallbackName, signal});
 
   for (const folders of splitIntoBatches(plan.folders, RECORDS_PER_PAGE)) {
     await staging.writePage('folders', folders);
