@@ -7,6 +7,7 @@ const MATCHES_IMPORT =
   'importId IS NOT NULL AND importId = coalesce(?, importId)';
 const PUBLISHED_TOPICS = [
   'document',
+  'filing',
   'block',
   'folder',
   'attachment',

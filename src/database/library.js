@@ -63,6 +63,21 @@ export const listDocumentTitles = (reader, {folderId, limit, offset}) =>
     [folderId, limit, offset],
   );
 
+/** Returns a visible document's {id, folderId, offset} in listDocumentTitles, else null. */
+export const getDocumentPosition = (reader, id) =>
+  reader.getFirst(
+    `SELECT id, folderId, (
+       SELECT count(*) FROM documents
+       WHERE ${VISIBLE_DOCUMENT} AND folderId IS target.folderId
+         AND (titleSortKey, rowId) < (target.titleSortKey, target.rowId)
+     ) AS offset
+     FROM (
+       SELECT rowId, id, folderId, titleSortKey FROM documents
+       WHERE id = ? AND ${VISIBLE_DOCUMENT}
+     ) AS target`,
+    [id],
+  );
+
 /** Lists {folderId, documentCount} for each stored `folderId`, null included. */
 export const countDocumentsByFolder = reader =>
   reader.getAll(

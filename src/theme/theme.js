@@ -1,6 +1,7 @@
 import {PALETTES, PROFILE_COLORS} from './tokens';
 
 const SOFT_FILL_ALPHA = '1A';
+const SELECTION_ALPHA = '4D';
 
 function hashText(text) {
   let hash = 0;
@@ -23,6 +24,7 @@ export function createTheme(scheme, profileColor) {
       ...palette,
       accent,
       accentSoft: accent + SOFT_FILL_ALPHA,
+      accentSelection: accent + SELECTION_ALPHA,
       dangerSoft: palette.danger + SOFT_FILL_ALPHA,
     },
     /** Returns the card tint of a record, which is the same on every screen. */

@@ -1,11 +1,13 @@
-import {buildSearchText} from './search_text';
+import {buildSearchText, isAscii} from './search_text';
 
 // A character with the marks that fold together with it, or a Hangul syllable in jamo.
 const CLUSTER = /[\u1100-\u115f][\u1160-\u11ff]*|[\s\S][\p{M}\uff9e\uff9f]*/gu;
 const TOKEN_CHARACTERS = 'a-z0-9\\u0080-\\uffff';
 const WINDOW_LENGTH = 600;
 const LEADING_CONTEXT_LENGTH = 32;
-const SNIPPET_LENGTH = 160;
+// Shorter than a document's stored preview, so that a cut preview ends in an ellipsis too.
+const SNIPPET_LENGTH = 110;
+const MAX_DROPPED_WORD_LENGTH = 20;
 
 const foldForMatching = text => buildSearchText(text).toLowerCase();
 
@@ -17,8 +19,14 @@ export function buildTermPattern(terms) {
   return new RegExp(`(?<![${TOKEN_CHARACTERS}])(?:${phrases.join('|')})`, 'g');
 }
 
-// Folding changes lengths, so each folded code unit records its source cluster.
+// Folding changes the length of non-ASCII text, so each folded code unit records its source cluster.
 function findMatchRanges(text, pattern) {
+  if (isAscii(text)) {
+    return Array.from(
+      text.toLowerCase().matchAll(pattern),
+      ({0: match, index}) => ({start: index, end: index + match.length}),
+    );
+  }
   let foldedText = '';
   const sources = [];
   for (const {0: cluster, index} of text.matchAll(CLUSTER)) {
@@ -69,17 +77,27 @@ function findFirstMatchOffset(text, pattern) {
   return 0;
 }
 
+// The excerpt ends at a space where one is near. Chinese and Japanese have none.
+function findExcerptEnd(text, start) {
+  const end = start + SNIPPET_LENGTH;
+  const spaceOffset = text.lastIndexOf(' ', end);
+  return end < text.length && spaceOffset >= end - MAX_DROPPED_WORD_LENGTH
+    ? spaceOffset
+    : end;
+}
+
 /** Returns the highlighted segments of a short excerpt around the first match. */
 export function buildSnippet(text, pattern) {
   const matchOffset = findFirstMatchOffset(text, pattern);
   const contextStart = Math.max(matchOffset - LEADING_CONTEXT_LENGTH, 0);
   const wordOffset = text.slice(contextStart, matchOffset).indexOf(' ') + 1;
   const start = contextStart > 0 ? contextStart + wordOffset : 0;
+  const end = findExcerptEnd(text, start);
   const excerpt = text
-    .slice(start, start + SNIPPET_LENGTH)
+    .slice(start, end)
     .replace(/^[\udc00-\udfff]|[\ud800-\udbff]$/g, '')
     .replace(/\s+/g, ' ');
   const prefix = start > 0 ? '… ' : '';
-  const suffix = start + SNIPPET_LENGTH < text.length ? ' …' : '';
+  const suffix = end < text.length ? ' …' : '';
   return highlightMatches(prefix + excerpt + suffix, pattern);
 }

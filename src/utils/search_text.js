@@ -48,15 +48,17 @@ function foldNonAscii(run) {
   );
 }
 
+export const isAscii = text => !NON_ASCII.test(text);
+
 /** Removes case, accents and width. Non-ASCII punctuation becomes a space. */
 export const foldText = text =>
   text.replace(NON_ASCII_RUN, foldNonAscii).toLowerCase();
 
 /** Folds `text` and makes each CJK character a word of its own. */
 export const buildSearchText = text =>
-  NON_ASCII.test(text)
-    ? foldText(text).replace(CJK_CHARACTER, ' $& ').replace(/ {2,}/g, ' ')
-    : text;
+  isAscii(text)
+    ? text
+    : foldText(text).replace(CJK_CHARACTER, ' $& ').replace(/ {2,}/g, ' ');
 
 /** Returns the tokens that the index holds for `text`. */
 export const splitIntoTokens = text =>

@@ -41,6 +41,16 @@ export function buildSidebarLayout(tree, directCounts, expandedIds) {
 export const findSegment = (segments, rowIndex) =>
   segments.findLast(segment => segment.startIndex <= rowIndex);
 
+/** Returns the row index of the document at `offset` in its folder, or null while that is collapsed. */
+export function findDocumentRow(segments, {folderId, offset}) {
+  const segment = segments.find(
+    candidate => !candidate.folder && candidate.folderId === folderId,
+  );
+  return segment && offset < segment.rowCount
+    ? segment.startIndex + offset
+    : null;
+}
+
 /** Lists the {folderId, offset, limit} pages that fill rows `startIndex` to `endIndex`, exclusive. */
 export const listDocumentPages = (segments, startIndex, endIndex) =>
   segments

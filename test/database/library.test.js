@@ -1,6 +1,7 @@
 import {editDocument, updateDocuments} from '../../src/database/documents';
 import {listFavoriteDocuments} from '../../src/database/favorites';
 import {
+  getDocumentPosition,
   listDocumentTitles,
   listLibraryDocuments,
 } from '../../src/database/library';
@@ -132,3 +133,15 @@ test.each([
     expect(plan).not.toContain('TEMP B-TREE');
   },
 );
+
+test("a document's position is its offset among the titles of its folder", async () => {
+  await seedDocuments(database, [
+    {title: 'Week 10', folderId: 'weeks', id: 'target'},
+    {title: 'Week 2', folderId: 'weeks'},
+    {title: 'Trashed', folderId: 'weeks', deletedAt: 1},
+    {title: 'Elsewhere'},
+  ]);
+  expect(
+    await database.read(reader => getDocumentPosition(reader, 'target')),
+  ).toEqual({id: 'target', folderId: 'weeks', offset: 1});
+});

@@ -63,23 +63,38 @@ test('scrolls the favorites while a card is held at the edge', () =>
     await waitForFavorite(page, 3, 'Lisbon weekend');
   }));
 
+const createLargeFolder = page =>
+  page.evaluate(async () => {
+    const {store, createDocuments} = window.ribbonleaf;
+    const {id} = await store.library.createFolder({name: 'Archive'});
+    await createDocuments(
+      Array.from({length: 2000}, (_, index) => ({
+        id: `note${index + 1}`,
+        title: `Note ${index + 1}`,
+        folderId: id,
+      })),
+    );
+  });
+
 test('scrolls the sidebar to the last of 2,000 documents in one folder', () =>
   withPreview({width: 1180}, async preview => {
     const {page} = preview;
-    await page.evaluate(async () => {
-      const {store, createDocuments} = window.ribbonleaf;
-      const {id} = await store.library.createFolder({name: 'Archive'});
-      await createDocuments(
-        Array.from({length: 2000}, (_, index) => ({
-          title: `Note ${index + 1}`,
-          folderId: id,
-        })),
-      );
-    });
+    await createLargeFolder(page);
     const sidebar = page.getByTestId('sidebar');
     await sidebar.getByRole('button', {name: 'Archive'}).click();
     await sidebar.getByRole('button', {name: 'Note 1', exact: true}).hover();
     await page.mouse.wheel(0, 200000);
     await sidebar.getByRole('button', {name: 'Note 2000'}).waitFor();
     assert.ok((await sidebar.getByRole('button').count()) < 100);
+  }));
+
+test('scrolls the sidebar to a document that was opened elsewhere', () =>
+  withPreview({width: 1180}, async ({page, navigate}) => {
+    await createLargeFolder(page);
+    await navigate('Editor', {documentId: 'note1500'});
+    const row = page
+      .getByTestId('sidebar')
+      .getByRole('button', {name: 'Note 1500'});
+    const {y} = await row.boundingBox();
+    assert.ok(y > 300 && y < 720, `The row is at y = ${y}`);
   }));

@@ -116,7 +116,7 @@ describe('documents', () => {
     const app = await renderCalendar({documents: [{title: 'Lisbon'}]});
     await navigateTo('Editor', {documentId: app.documents[0].id});
     await pressButton('More');
-    await pressControl('menuitem', 'Place on day');
+    await pressControl('menuitem', 'Place on a day');
     await pressButton('Tomorrow');
     expect(await getStoredDay(app)).toBe('2027-05-11');
   });

@@ -91,3 +91,10 @@ test('reads at most 100 rows of a large folder', async () => {
   expect(queryItem('Note 1')).toBeOnTheScreen();
   expect(results.flat().length).toBeLessThanOrEqual(100);
 });
+
+test('updates the count of a folder after a move', async () => {
+  const {store} = await renderSidebar();
+  await act(() => store.library.moveDocuments(['groceries'], 'Personal'));
+  await advanceTime();
+  expect(queryItem('Personal')).toHaveAccessibilityValue({text: '2'});
+});

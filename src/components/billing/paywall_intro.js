@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {FREE_DOCUMENT_LIMIT} from '../../utils/limits';
 import {Icon} from '../controls/icon';
 import {Text} from '../controls/text';
+import {useFitsHeight} from '../hooks/use_text_size';
 import {PagesIllustration} from '../illustrations/pages_illustration';
 
 const BENEFIT_ICONS = {
@@ -11,6 +12,9 @@ const BENEFIT_ICONS = {
   keep: 'lock-open',
 };
 
+// Below this window height, the illustration would push Subscribe off the screen.
+const MIN_ILLUSTRATED_HEIGHT = 800;
+
 function getUsageKey(documentCount) {
   if (documentCount === FREE_DOCUMENT_LIMIT) {
     return 'full';
@@ -18,8 +22,9 @@ function getUsageKey(documentCount) {
   return documentCount < FREE_DOCUMENT_LIMIT ? 'partial' : 'exceeded';
 }
 
-export function PaywallIntro({usage, isPlanChange, hasIllustration}) {
+export function PaywallIntro({usage, isPlanChange}) {
   const {t} = useTranslation();
+  const hasIllustration = useFitsHeight(MIN_ILLUSTRATED_HEIGHT);
   const usageText =
     usage &&
     t(`billing.usage.${getUsageKey(usage.documentCount)}`, {

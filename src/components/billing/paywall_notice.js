@@ -1,6 +1,4 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
 import {Banner} from '../controls/banner';
 
 const NEUTRAL_ICONS = {
@@ -12,14 +10,14 @@ const NEUTRAL_ICONS = {
 /** `notice` is a key of billing.notices. */
 export function PaywallNotice({notice}) {
   const {t} = useTranslation();
-  const message = t(`billing.notices.${notice}`);
   const icon = NEUTRAL_ICONS[notice];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
   return (
-    <Banner icon={icon} tone={icon ? 'notice' : 'danger'} title={message} />
+    <Banner
+      icon={icon}
+      tone={icon ? 'notice' : 'danger'}
+      title={t(`billing.notices.${notice}`)}
+      isOutcome
+    />
   );
 }

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {FieldError} from '../controls/field_error';
 import {Text} from '../controls/text';
 import {PickerChip} from './picker_chip';
 
@@ -15,31 +16,24 @@ export function BoundaryRow({name, values, error, onChange}) {
         <Text variant="rowLabel" style={styles.label}>
           {t(`calendar.form.${name}`)}
         </Text>
-        <PickerChip
-          kind="day"
-          title={t(`calendar.form.${dayField}`)}
-          value={values[dayField]}
-          onChange={day => onChange({[dayField]: day})}
-        />
-        {!values.isAllDay && (
+        <View style={styles.chips}>
           <PickerChip
-            kind="time"
-            title={t(`calendar.form.${timeField}`)}
-            value={values[timeField]}
-            onChange={time => onChange({[timeField]: time})}
+            kind="day"
+            title={t(`calendar.form.${dayField}`)}
+            value={values[dayField]}
+            onChange={day => onChange({[dayField]: day})}
           />
-        )}
+          {!values.isAllDay && (
+            <PickerChip
+              kind="time"
+              title={t(`calendar.form.${timeField}`)}
+              value={values[timeField]}
+              onChange={time => onChange({[timeField]: time})}
+            />
+          )}
+        </View>
       </View>
-      {Boolean(error) && (
-        <Text
-          variant="secondary"
-          color="danger"
-          role="alert"
-          aria-live="polite"
-          style={styles.error}>
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} style={styles.error} />
     </View>
   );
 }
@@ -53,5 +47,11 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   label: {flexGrow: 1},
+  chips: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+  },
   error: {paddingBottom: 8},
 });

@@ -10,12 +10,9 @@ export function PeriodTitle({day, unit}) {
   return formatDate(day, 'monthYear')
     .split(year)
     .map((text, index) => (
-      <Text key={index} variant="screenTitle" maxFontSizeMultiplier={1.4}>
+      <Text key={index} variant="screenTitle">
         {index > 0 && (
-          <Text
-            variant="screenTitle"
-            color="textSecondary"
-            maxFontSizeMultiplier={1.4}>
+          <Text variant="screenTitle" color="textSecondary">
             {year}
           </Text>
         )}

@@ -1,18 +1,19 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {formatShortDate} from '../../i18n/formatting';
-import {MIN_TOUCH_TARGET} from '../../theme/tokens';
 import {getWebCardKind} from '../../utils/web_cards';
 import {Chip} from '../controls/chip';
-import {Icon} from '../controls/icon';
 import {IconTile} from '../controls/icon_tile';
+import {getLongPressProps} from '../controls/long_press_props';
 import {Menu} from '../controls/menu';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
+import {useLargeText} from '../hooks/use_text_size';
 import {createStyles, useTheme} from '../hooks/use_theme';
+import {LinkSourceLabel} from './link_source_label';
 import {useLinkActions} from './use_link_actions';
 
+const TEXT_INSET = 64;
 const ICONS_BY_KIND = {
   doc: 'file-text',
   sheet: 'sheet',
@@ -22,6 +23,9 @@ const ICONS_BY_KIND = {
 
 const getHostName = url =>
   url.match(/^https?:\/\/(?:[^/?#@]*@)?(?:www\.)?([^/?#]*)/)[1];
+
+// A path needs the room that the scheme would take.
+const shortenUrl = url => url.replace(/^https:\/\/(?:www\.)?(?=[^/]*\/)/, '');
 
 // The longest label before the top-level domain: "wikipedia" in en.wikipedia.org.
 function getSiteName(hostName) {
@@ -44,40 +48,18 @@ export const LinkCell = memo(function LinkCell({link, isSelected = false}) {
   const hostName = getHostName(link.url);
   const title = link.title || hostName;
   const [initial] = getSiteName(hostName);
+  const isStacked = useLargeText();
   const isSeen = link.status === 'seen';
-  const sourceColor = link.documentId ? 'accent' : 'textSecondary';
-  const sourceLabel = (
-    <View style={styles.sourceLabel}>
-      <Icon
-        name={link.documentId ? 'file-text' : 'pencil'}
-        size={13}
-        strokeWidth={2.2}
-        color={sourceColor}
-      />
-      <Text
-        variant="caption"
-        color={sourceColor}
-        numberOfLines={1}
-        style={styles.sourceText}>
-        {link.documentId
-          ? link.documentTitle || t('common.untitled')
-          : t('links.addedByHand')}
-      </Text>
-      {link.dayDate && (
-        <Text
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={1}
-          style={styles.day}>
-          {`· ${formatShortDate(link.dayDate)}`}
-        </Text>
-      )}
-    </View>
-  );
+  const sourceLabel = <LinkSourceLabel link={link} />;
 
   return (
-    <View style={[styles.cell, isSelected && styles.selectedCell]}>
-      <View style={styles.content}>
+    <View
+      style={[
+        styles.cell,
+        !isStacked && styles.inlineCell,
+        isSelected && styles.selectedCell,
+      ]}>
+      <View style={!isStacked && styles.content}>
         <Menu
           key={link.id}
           opensOnLongPress
@@ -87,16 +69,8 @@ export const LinkCell = memo(function LinkCell({link, isSelected = false}) {
             role="link"
             aria-selected={isSelected}
             onPress={openLink}
-            onLongPress={() => {}}
-            accessibilityActions={menuActions.map(action => ({
-              name: action.id,
-              label: action.title,
-            }))}
-            onAccessibilityAction={({nativeEvent}) =>
-              menuActions
-                .find(action => action.id === nativeEvent.actionName)
-                .onPress()
-            }
+            aria-label={`${title}, ${link.url}`}
+            {...getLongPressProps(menuActions)}
             style={styles.target}>
             <IconTile
               icon={ICONS_BY_KIND[getWebCardKind(link.url)]}
@@ -108,7 +82,7 @@ export const LinkCell = memo(function LinkCell({link, isSelected = false}) {
                 {title}
               </Text>
               <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-                {link.url}
+                {shortenUrl(link.url)}
               </Text>
             </View>
           </Touchable>
@@ -136,14 +110,15 @@ export const LinkCell = memo(function LinkCell({link, isSelected = false}) {
         iconColor="success"
         tone={isSeen ? 'neutral' : 'accent'}
         onPress={toggleStatus}
-        style={styles.status}
+        style={isStacked ? styles.stackedStatus : styles.status}
       />
     </View>
   );
 });
 
 const useStyles = createStyles(({colors}) => ({
-  cell: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingRight: 14},
+  cell: {paddingRight: 14},
+  inlineCell: {flexDirection: 'row', alignItems: 'center', gap: 10},
   selectedCell: {backgroundColor: colors.accentSoft},
   content: {flex: 1},
   target: {
@@ -159,16 +134,13 @@ const useStyles = createStyles(({colors}) => ({
     alignSelf: 'flex-start',
     maxWidth: '100%',
     marginTop: -8,
-    paddingLeft: 64,
+    paddingLeft: TEXT_INSET,
   },
-  sourceLabel: {
-    minHeight: MIN_TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
-    paddingBottom: 4,
-  },
-  sourceText: {flexShrink: 1},
-  day: {flexShrink: 0},
+
   status: {maxWidth: '40%'},
+  stackedStatus: {
+    alignSelf: 'flex-start',
+    paddingLeft: TEXT_INSET,
+    marginBottom: 8,
+  },
 }));

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {RADIUS} from '../../theme/tokens';
+import {useAnnouncement} from '../hooks/use_announcement';
 import {useTheme} from '../hooks/use_theme';
 import {Row} from './row';
 
@@ -9,17 +10,22 @@ const TONES = {
   danger: {iconColor: 'danger', getFill: colors => colors.dangerSoft},
 };
 
-/** A notice inside a screen. `tone` is a key of TONES. Other props are a Row's. */
+/**
+ * A notice inside a screen. `tone` is a key of TONES. VoiceOver announces the
+ * outcome of an action (`isOutcome`) as it appears. Other props are a Row's.
+ */
 export function Banner({
   title,
   message,
   icon = 'circle-alert',
   tone = 'notice',
+  isOutcome = tone !== 'notice',
   style,
   ...props
 }) {
   const {colors} = useTheme();
   const {iconColor, getFill} = TONES[tone];
+  useAnnouncement(isOutcome && title);
   return (
     <Row
       role={props.onPress ? 'button' : 'alert'}

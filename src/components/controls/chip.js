@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_TARGET,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: 3,
   },
   pill: {
     minHeight: 30,

@@ -1,21 +1,31 @@
 import {StyleSheet, View} from 'react-native';
+import {useFitsHeight, useFontScale} from '../hooks/use_text_size';
 import {PagesIllustration} from '../illustrations/pages_illustration';
 import {Button} from './button';
 import {Text} from './text';
+
+// On a shorter window, the illustration would push the action out of view.
+const MIN_ILLUSTRATED_HEIGHT = 540;
+const TEXT_WIDTH = 290;
 
 /**
  * An illustration, a sentence and an action ({label, icon?, onPress}). `icon`
  * replaces the lines on the illustration's front page. `children` follow the action.
  */
 export function EmptyState({icon, title, message, action, children, style}) {
+  const hasIllustration = useFitsHeight(MIN_ILLUSTRATED_HEIGHT);
+  const textStyle = {maxWidth: TEXT_WIDTH * useFontScale()};
   return (
     <View style={[styles.container, style]}>
-      <PagesIllustration icon={icon} />
-      <Text variant="heading1" role="heading" style={styles.title}>
+      {hasIllustration && <PagesIllustration icon={icon} />}
+      <Text variant="heading1" role="heading" style={[styles.title, textStyle]}>
         {title}
       </Text>
       {Boolean(message) && (
-        <Text variant="secondary" color="textSecondary" style={styles.message}>
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          style={[styles.message, textStyle]}>
           {message}
         </Text>
       )}
@@ -31,10 +41,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 20,
+    paddingHorizontal: 12,
     paddingVertical: 32,
   },
-  title: {maxWidth: 280, marginTop: 14, textAlign: 'center'},
-  message: {maxWidth: 300, textAlign: 'center'},
+  title: {marginTop: 14, textAlign: 'center'},
+  message: {textAlign: 'center'},
   action: {minWidth: 220, maxWidth: '100%', marginTop: 14},
 });

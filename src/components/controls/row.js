@@ -1,4 +1,6 @@
+import {isValidElement} from 'react';
 import {View} from 'react-native';
+import {useLargeText} from '../hooks/use_text_size';
 import {createStyles} from '../hooks/use_theme';
 import {Icon} from './icon';
 import {Text} from './text';
@@ -8,6 +10,7 @@ import {Touchable} from './touchable';
  * A list or settings row: [icon or leading] title/subtitle [value] [trailing] [chevron].
  * It is a button when it has `onPress`; a control in `trailing` then needs a row
  * without one, since screen readers cannot reach a button inside a button.
+ * `value` is a text, or an element that wraps beneath the title when it must.
  */
 export function Row({
   title,
@@ -25,33 +28,43 @@ export function Row({
   ...props
 }) {
   const styles = useStyles();
+  // Large text leaves too few characters on a line.
+  const lineCount =
+    useLargeText() && numberOfLines ? numberOfLines + 1 : numberOfLines;
   const Container = onPress ? Touchable : View;
-  const touchProps = onPress && {onPress, pressedStyle: styles.pressed};
+  const containerProps = onPress
+    ? {onPress, pressedStyle: styles.pressed}
+    : {accessible: !trailing && !isValidElement(value)};
   return (
-    <Container {...touchProps} {...props} style={[styles.row, style]}>
+    <Container {...containerProps} {...props} style={[styles.row, style]}>
       {icon ? <Icon name={icon} size={20} color={iconColor} /> : leading}
       <View style={styles.content}>
         <View style={styles.labels}>
           <Text
             variant={subtitle || leading ? 'rowTitle' : 'rowLabel'}
             color={titleColor}
-            numberOfLines={numberOfLines}>
+            numberOfLines={lineCount}>
             {title}
           </Text>
           {Boolean(subtitle) && (
             <Text
               variant="secondary"
               color="textSecondary"
-              numberOfLines={numberOfLines}>
+              numberOfLines={lineCount}>
               {subtitle}
             </Text>
           )}
         </View>
-        {Boolean(value) && (
-          <Text variant="secondary" color="textSecondary" style={styles.value}>
-            {value}
-          </Text>
-        )}
+        {isValidElement(value)
+          ? value
+          : Boolean(value) && (
+              <Text
+                variant="secondary"
+                color="textSecondary"
+                style={styles.value}>
+                {value}
+              </Text>
+            )}
       </View>
       {trailing}
       {hasChevron && (

@@ -22,18 +22,21 @@ export function SectionHeader({title, action, style}) {
 }
 
 const styles = StyleSheet.create({
+  // An action that does not fit beside the title wraps beneath it.
   header: {
     minHeight: MIN_TOUCH_TARGET,
     marginTop: 10,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: 12,
+    columnGap: 12,
   },
-  title: {flexGrow: 1, flexShrink: 1},
+  title: {flexGrow: 1, maxWidth: '100%', paddingVertical: 6},
   action: {
     minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,
-    flexShrink: 1,
+    maxWidth: '100%',
     justifyContent: 'center',
   },
   actionLabel: {fontSize: 15, textAlign: 'right'},

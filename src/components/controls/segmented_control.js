@@ -1,14 +1,26 @@
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {FONTS, MIN_TOUCH_TARGET, RADIUS} from '../../theme/tokens';
 import {createStyles} from '../hooks/use_theme';
 import {Text} from './text';
 import {Touchable} from './touchable';
 
+// iOS has no trait for the role "tab": VoiceOver names the tabs from their container's.
+const TAB_LIST_PROPS = Platform.select({
+  ios: {accessibilityRole: 'tabbar'},
+  default: {role: 'tablist'},
+});
+
+// Segments are equally wide, unless a label has more characters than this.
+const MIN_LABEL_WEIGHT = 7;
+
 /** `options` is [{value, label}]. Each segment has the role "tab". */
 export function SegmentedControl({options, value, onChange, label, style}) {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={[styles.control, style]}>
+    <View
+      {...TAB_LIST_PROPS}
+      aria-label={label}
+      style={[styles.control, style]}>
       <View style={styles.track} />
       {options.map(option => {
         const isSelected = option.value === value;
@@ -18,7 +30,10 @@ export function SegmentedControl({options, value, onChange, label, style}) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}>
+            style={[
+              styles.target,
+              {flex: Math.max(option.label.length, MIN_LABEL_WEIGHT)},
+            ]}>
             <View
               style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -46,7 +61,7 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceMuted,
   },
-  target: {flex: 1, minHeight: MIN_TOUCH_TARGET, paddingVertical: 6},
+  target: {minHeight: MIN_TOUCH_TARGET, paddingVertical: 6},
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

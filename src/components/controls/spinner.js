@@ -18,6 +18,7 @@ export function Spinner({style}) {
     <View style={[styles.container, style]}>
       {isVisible && (
         <ActivityIndicator
+          accessible
           color={colors.accent}
           aria-label={t('common.loading')}
         />

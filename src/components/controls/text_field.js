@@ -1,8 +1,16 @@
-import {TextInput, View} from 'react-native';
+import {useState} from 'react';
+import {Platform, TextInput, View} from 'react-native';
 import {FONTS, MAX_FONT_SCALE, RADIUS} from '../../theme/tokens';
 import {createStyles, useTheme} from '../hooks/use_theme';
+import {FieldError} from './field_error';
 import {Icon} from './icon';
 import {Text} from './text';
+
+// iOS colors the caret with selectionColor, and makes the selection translucent itself.
+const SELECTION_COLOR = Platform.select({
+  ios: 'accent',
+  default: 'accentSelection',
+});
 
 /**
  * A filled input with its error beneath it. `label` names it for screen readers,
@@ -20,6 +28,7 @@ export function TextField({
 }) {
   const {colors, scheme} = useTheme();
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.container, style]}>
       {showsLabel && (
@@ -27,28 +36,29 @@ export function TextField({
           {label}
         </Text>
       )}
-      <View style={[styles.field, Boolean(error) && styles.invalidField]}>
+      <View
+        style={[
+          styles.field,
+          showsLabel && isFocused && styles.focusedField,
+          Boolean(error) && styles.invalidField,
+        ]}>
         {icon && <Icon name={icon} size={18} color="textSecondary" />}
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
+          selectionColor={colors[SELECTION_COLOR]}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           {...inputProps}
           style={[styles.input, inputStyle]}
         />
         {trailing}
       </View>
-      {Boolean(error) && (
-        <Text
-          variant="secondary"
-          color="danger"
-          role="alert"
-          aria-live="polite">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
     </View>
   );
 }
@@ -65,6 +75,7 @@ const useStyles = createStyles(({colors}) => ({
     borderColor: colors.surfaceMuted,
     backgroundColor: colors.surfaceMuted,
   },
+  focusedField: {borderColor: colors.accent},
   invalidField: {borderColor: colors.danger},
   input: {
     flex: 1,

@@ -1,18 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedReaction} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {MAX_FONT_SCALE, SCREEN_PADDING} from '../../theme/tokens';
+import {SCREEN_PADDING} from '../../theme/tokens';
+import {getLongPressProps} from '../controls/long_press_props';
 import {useServices} from '../hooks/use_services';
-import {getLongPressProps} from '../library/menu_actions';
+import {useFontScale} from '../hooks/use_text_size';
 import {DraggableCard} from './draggable_card';
 import {FavoriteCard} from './favorite_card';
 import {useCardDrag} from './use_card_drag';
 
 const CARD_SIZES = {circle: 136, square: 128, rounded: 128, hexagon: 150};
 const CARD_GAP = 12;
+// The part of a card that grows with the system text size.
+const TEXT_FRACTION = 0.7;
 // Cards beyond the first visible one that stay mounted: a wide window and a fling.
 const MOUNTED_CARD_COUNT = 8;
 const LIFT_MARGIN = 6;
@@ -31,7 +34,7 @@ export function FavoritesCarousel({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {haptics} = useServices();
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   const [viewportWidth, setViewportWidth] = useState(0);
   const [isDragging, setIsDragging] = useState(false);
   const [mountedCount, setMountedCount] = useState(MOUNTED_CARD_COUNT);
@@ -40,7 +43,7 @@ export function FavoritesCarousel({
     [documents],
   );
   const size = Math.round(
-    CARD_SIZES[shape] * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),
+    CARD_SIZES[shape] * (1 + (fontScale - 1) * TEXT_FRACTION),
   );
   const slotWidth = size + CARD_GAP;
   const rowWidth = ids.length * slotWidth - CARD_GAP;

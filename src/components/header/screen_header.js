@@ -1,24 +1,52 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {
+  CONTENT_COLUMN,
+  HEADER_HEIGHT,
+  SCREEN_PADDING,
+} from '../../theme/tokens';
 import {IconButton} from '../controls/icon_button';
 import {Text} from '../controls/text';
+import {useWideLayout} from '../hooks/use_wide_layout';
 
-/** The bar of a pushed screen: Back, an optional title, and `children` as its actions. */
-export function ScreenHeader({title, onBack, children}) {
+/**
+ * The bar of a pushed screen: Back, an optional title, and `children` as its
+ * actions. Beside the sidebar, a titled bar joins the content column as a tab's
+ * does, and a screen that the sidebar lists (`isInSidebar`) needs no Back.
+ */
+export function ScreenHeader({
+  title,
+  isInColumn = Boolean(title),
+  isInSidebar = false,
+  children,
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isWide = useWideLayout();
+  const isLarge = isWide && isInColumn;
   return (
-    <View style={styles.bar}>
-      <IconButton
-        icon="chevron-left"
-        size={26}
-        label={t('common.back')}
-        onPress={onBack ?? (() => navigation.goBack())}
-      />
+    <View
+      style={[
+        styles.bar,
+        isWide && styles.wideBar,
+        isLarge && styles.columnBar,
+      ]}>
+      {!(isWide && isInSidebar) && (
+        <IconButton
+          icon="chevron-left"
+          size={26}
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+          style={isLarge && styles.columnBackButton}
+        />
+      )}
       <View style={styles.title}>
         {Boolean(title) && (
-          <Text variant="rowTitle" role="heading" numberOfLines={2}>
+          <Text
+            variant={isLarge ? 'screenTitle' : 'rowTitle'}
+            role="heading"
+            numberOfLines={2}>
             {title}
           </Text>
         )}
@@ -30,11 +58,14 @@ export function ScreenHeader({title, onBack, children}) {
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 52,
+    minHeight: HEADER_HEIGHT.compact,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: 4,
     paddingRight: 9,
   },
+  wideBar: {minHeight: HEADER_HEIGHT.wide},
+  columnBar: {...CONTENT_COLUMN, paddingLeft: SCREEN_PADDING},
+  columnBackButton: {marginLeft: -16},
   title: {flex: 1},
 });

@@ -1,7 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {CONTENT_COLUMN} from '../../theme/tokens';
+import {
+  CONTENT_COLUMN,
+  HEADER_HEIGHT,
+  MIN_TOUCH_TARGET,
+} from '../../theme/tokens';
 import {Avatar} from '../controls/avatar';
 import {ICON_TARGET_STYLE} from '../controls/icon_button';
 import {Text} from '../controls/text';
@@ -9,18 +13,32 @@ import {Touchable} from '../controls/touchable';
 import {useWideLayout} from '../hooks/use_wide_layout';
 
 /**
- * The top of a tab: the avatar (which the sidebar holds on wide windows),
- * `actions`, the large `title` with an optional `accessory` beside it, and
- * `children` as the filter bar.
+ * The top of a tab: the avatar, `actions`, the large `title` with an optional
+ * `accessory` beside it, and `children` as the filter bar. On a wide window the
+ * sidebar holds the avatar, and the title takes its position.
  */
 export function TabHeader({title, accessory, actions, children}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isWide = useWideLayout();
+  const titleRow = Boolean(title) && (
+    <View style={[styles.titleRow, isWide && styles.wideTitleRow]}>
+      <Text
+        variant="screenTitle"
+        role="heading"
+        numberOfLines={2}
+        style={styles.title}>
+        {title}
+      </Text>
+      {accessory}
+    </View>
+  );
   return (
     <View style={styles.header}>
-      <View style={styles.bar}>
-        {!isWide && (
+      <View style={isWide ? styles.wideBar : styles.bar}>
+        {isWide ? (
+          titleRow
+        ) : (
           <Touchable
             aria-label={t('common.settings')}
             onPress={() => navigation.navigate('Settings')}
@@ -30,40 +48,31 @@ export function TabHeader({title, accessory, actions, children}) {
         )}
         <View style={styles.actions}>{actions}</View>
       </View>
-      {Boolean(title) && (
-        <View style={styles.titleRow}>
-          <Text
-            variant="screenTitle"
-            role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-            style={styles.title}>
-            {title}
-          </Text>
-          {accessory}
-        </View>
-      )}
+      {!isWide && titleRow}
       {children}
     </View>
   );
 }
 
+const BAR = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+  gap: 8,
+};
+
 const styles = StyleSheet.create({
   header: CONTENT_COLUMN,
-  bar: {minHeight: 52, flexDirection: 'row', alignItems: 'center'},
+  bar: {...BAR, minHeight: HEADER_HEIGHT.compact},
+  wideBar: {...BAR, minHeight: 16},
   avatar: {...ICON_TARGET_STYLE, marginLeft: -5},
   actions: {
-    flex: 1,
+    flexShrink: 1,
     flexDirection: 'row',
-    justifyContent: 'flex-end',
     alignItems: 'center',
     marginRight: -11,
   },
-  titleRow: {
-    minHeight: 44,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-  },
+  titleRow: {...BAR, minHeight: MIN_TOUCH_TARGET},
+  wideTitleRow: {flex: 1, minHeight: HEADER_HEIGHT.wide},
   title: {flex: 1},
 });

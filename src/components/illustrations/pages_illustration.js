@@ -1,15 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
+import {PALETTES} from '../../theme/tokens';
 import {Icon} from '../controls/icon';
 import {useTheme} from '../hooks/use_theme';
 
 const WIDTH = 168;
 const HEIGHT = 132;
 
+// The pages are paper in both themes. The dark theme dims the two behind.
+const PAPER = PALETTES.light;
+
 /** Three pages with a ribbon. `icon` replaces the lines of the front page. */
 export function PagesIllustration({icon}) {
   const {colors} = useTheme();
-  const [frontTint, , rightTint, leftTint] = colors.cardTints;
+  const [, , rightTint, leftTint] = colors.cardTints;
   return (
     <View aria-hidden>
       <Svg width={WIDTH} height={HEIGHT}>
@@ -31,12 +35,19 @@ export function PagesIllustration({icon}) {
           fill={rightTint}
           transform="rotate(10 114 69)"
         />
-        <Rect x={39} y={3} width={89} height={114} rx={12} fill={frontTint} />
+        <Rect
+          x={39}
+          y={3}
+          width={89}
+          height={114}
+          rx={12}
+          fill={PAPER.cardTints[0]}
+        />
         <Path d="M97 3h16v34l-8-7-8 7z" fill={colors.accent} />
         {!icon && (
           <Path
             d="M55 55h45M55 71h55M55 87h31"
-            stroke={colors.text}
+            stroke={PAPER.text}
             strokeOpacity={0.25}
             strokeWidth={5.5}
             strokeLinecap="round"
@@ -45,7 +56,12 @@ export function PagesIllustration({icon}) {
       </Svg>
       {icon && (
         <View style={styles.icon}>
-          <Icon name={icon} size={38} color="textSecondary" strokeWidth={1.7} />
+          <Icon
+            name={icon}
+            size={38}
+            color={PAPER.textSecondary}
+            strokeWidth={1.7}
+          />
         </View>
       )}
     </View>

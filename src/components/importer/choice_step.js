@@ -1,15 +1,15 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
-import {CONTENT_COLUMN} from '../../theme/tokens';
+import {CONTENT_COLUMN, SCREEN_PADDING} from '../../theme/tokens';
 import {foldText} from '../../utils/search_text';
 import {Button} from '../controls/button';
-import {Icon} from '../controls/icon';
+import {CardList} from '../controls/card_list';
 import {SearchField} from '../controls/search_field';
+import {SelectionMark} from '../controls/selection_mark';
 import {Text} from '../controls/text';
 import {NoteRow} from './note_row';
 import {StepActions} from './step_actions';
-import {StepList} from './step_list';
 
 /** Lets a free user select up to `maxCount` of `notes`. */
 export function ChoiceStep({notes, maxCount, onImport}) {
@@ -47,13 +47,7 @@ export function ChoiceStep({notes, maxCount, onImport}) {
         role="checkbox"
         aria-checked={isSelected}
         disabled={!isSelected && selectedCount >= maxCount}
-        leading={
-          <Icon
-            name={isSelected ? 'circle-check' : 'circle'}
-            size={24}
-            color={isSelected ? 'accent' : 'textSecondary'}
-          />
-        }
+        leading={<SelectionMark isSelected={isSelected} />}
         onPress={() => toggleNote(note, isSelected)}
       />
     );
@@ -71,8 +65,9 @@ export function ChoiceStep({notes, maxCount, onImport}) {
           {t('importer.choice.selectedCount', {selectedCount, maxCount})}
         </Text>
       </View>
-      <StepList
-        items={matchingNotes}
+      <CardList
+        bottomPadding={SCREEN_PADDING}
+        data={matchingNotes}
         renderRow={renderRow}
         header={
           matchingNotes.length === 0 && (

@@ -12,7 +12,6 @@ export function FailureBanner({failure: {reason, fileName}}) {
   return (
     <View style={styles.container}>
       <Banner
-        accessible
         tone={isBackup ? 'notice' : 'danger'}
         title={t('importer.failure.title')}
         message={t(`importer.failure.${reason}`, {...LIMIT_VALUES, fileName})}

@@ -4,11 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../controls/button';
 import {ProgressBar} from '../controls/progress_bar';
 import {Spinner} from '../controls/spinner';
+import {StepHeading} from '../controls/step_heading';
 import {Text} from '../controls/text';
 import {useStore} from '../hooks/use_store';
 import {ScrollContent} from '../layout/scroll_content';
 import {StepActions} from './step_actions';
-import {StepHeading} from './step_heading';
 
 /** Shown while files are unpacked, which has no measure, and while notes are written. */
 export const ProgressStep = observer(function ProgressStep() {

@@ -1,16 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {SCREEN_PADDING} from '../../theme/tokens';
 import {TRASH_RETENTION_DAYS} from '../../utils/limits';
 import {Button} from '../controls/button';
+import {CardList} from '../controls/card_list';
+import {CountCard} from '../controls/count_card';
 import {Row} from '../controls/row';
 import {SectionHeader} from '../controls/section_header';
+import {StepHeading} from '../controls/step_heading';
 import {useStore} from '../hooks/use_store';
 import {showTab} from '../layout/navigation_ref';
-import {CountCard} from './count_card';
 import {LIMIT_VALUES} from './message_values';
 import {StepActions} from './step_actions';
-import {StepHeading} from './step_heading';
-import {StepList} from './step_list';
 
 export function ResultStep({result}) {
   const {t} = useTranslation();
@@ -24,13 +25,7 @@ export function ResultStep({result}) {
       documentTitle && t('importer.result.inDocument', {title: documentTitle}),
       t(`importer.skipped.${reason}`, LIMIT_VALUES),
     ];
-    return (
-      <Row
-        accessible
-        title={name}
-        subtitle={lines.filter(Boolean).join('\n')}
-      />
-    );
+    return <Row title={name} subtitle={lines.filter(Boolean).join('\n')} />;
   }
 
   const header = (
@@ -78,7 +73,12 @@ export function ResultStep({result}) {
 
   return (
     <>
-      <StepList header={header} items={skipped} renderRow={renderSkippedItem} />
+      <CardList
+        bottomPadding={SCREEN_PADDING}
+        header={header}
+        data={skipped}
+        renderRow={renderSkippedItem}
+      />
       <StepActions>
         {documentIds.length === 1 && (
           <Button

@@ -1,16 +1,17 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {SCREEN_PADDING} from '../../theme/tokens';
 import {Banner} from '../controls/banner';
 import {Button} from '../controls/button';
+import {CardList} from '../controls/card_list';
+import {CountCard} from '../controls/count_card';
 import {SectionHeader} from '../controls/section_header';
+import {StepHeading} from '../controls/step_heading';
 import {useStore} from '../hooks/use_store';
-import {CountCard} from './count_card';
 import {FailureBanner} from './failure_banner';
 import {NoteRow} from './note_row';
 import {StepActions} from './step_actions';
-import {StepHeading} from './step_heading';
-import {StepList} from './step_list';
 
 /** The count before anything is written. `freeSlotCount` is Infinity for a subscriber. */
 export const ReviewStep = observer(function ReviewStep({
@@ -35,7 +36,6 @@ export const ReviewStep = observer(function ReviewStep({
       />
       {isOverLimit && (
         <Banner
-          accessible
           icon="lock"
           title={
             canChoose
@@ -80,16 +80,12 @@ export const ReviewStep = observer(function ReviewStep({
 
   return (
     <>
-      <StepList
+      <CardList
+        bottomPadding={SCREEN_PADDING}
         header={header}
-        items={activeNotes}
+        data={activeNotes}
         renderRow={note => (
-          <NoteRow
-            accessible
-            note={note}
-            icon="file-text"
-            iconColor="textSecondary"
-          />
+          <NoteRow note={note} icon="file-text" iconColor="textSecondary" />
         )}
       />
       <StepActions>

@@ -4,11 +4,11 @@ import {Button} from '../controls/button';
 import {Card} from '../controls/card';
 import {Row} from '../controls/row';
 import {SectionHeader} from '../controls/section_header';
+import {StepHeading} from '../controls/step_heading';
 import {useStore} from '../hooks/use_store';
 import {ScrollContent} from '../layout/scroll_content';
 import {FailureBanner} from './failure_banner';
 import {StepActions} from './step_actions';
-import {StepHeading} from './step_heading';
 
 const SOURCE_ICONS = {
   markdown: 'file-text',
@@ -35,7 +35,6 @@ export const StartStep = observer(function StartStep() {
           {Object.entries(SOURCE_ICONS).map(([source, icon]) => (
             <Row
               key={source}
-              accessible
               icon={icon}
               title={t(`importer.sources.${source}.name`)}
               subtitle={t(`importer.sources.${source}.hint`)}

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
-import {CONTENT_COLUMN} from '../../theme/tokens';
+import {SCREEN_PADDING} from '../../theme/tokens';
+import {ButtonStack} from '../controls/button_stack';
 import {useBottomInset} from '../hooks/use_bottom_inset';
 import {createStyles} from '../hooks/use_theme';
 
@@ -9,7 +10,7 @@ export function StepActions({children}) {
   const paddingBottom = useBottomInset() + 12;
   return (
     <View style={[styles.bar, {paddingBottom}]}>
-      <View style={styles.buttons}>{children}</View>
+      <ButtonStack>{children}</ButtonStack>
     </View>
   );
 }
@@ -17,9 +18,9 @@ export function StepActions({children}) {
 const useStyles = createStyles(({colors}) => ({
   bar: {
     paddingTop: 12,
+    paddingHorizontal: SCREEN_PADDING,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  buttons: {...CONTENT_COLUMN, maxWidth: 440, gap: 4},
 }));

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {formatRelativeDate} from '../../i18n/formatting';
 import {RADIUS} from '../../theme/tokens';
 import {Icon} from '../controls/icon';
+import {SelectionMark} from '../controls/selection_mark';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
-import {createStyles, useTheme} from '../hooks/use_theme';
+import {useTheme} from '../hooks/use_theme';
 
 /**
  * A tinted card with a document's title, preview, `dateField` and tags. A
@@ -14,7 +15,7 @@ import {createStyles, useTheme} from '../hooks/use_theme';
 export function DocumentCard({document, dateField, isSelected, ...props}) {
   const {t} = useTranslation();
   const {getTint} = useTheme();
-  const styles = useStyles();
+
   const title = document.displayTitle || t('common.untitled');
   const details = [
     formatRelativeDate(document[dateField]),
@@ -37,13 +38,7 @@ export function DocumentCard({document, dateField, isSelected, ...props}) {
         .join(', ')}
       {...props}
       style={[styles.card, {backgroundColor: getTint(document.id)}]}>
-      {isSelectable && (
-        <View style={[styles.checkbox, isSelected && styles.checked]}>
-          {isSelected && (
-            <Icon name="check" size={15} color="onAccent" strokeWidth={3} />
-          )}
-        </View>
-      )}
+      {isSelectable && <SelectionMark isSelected={isSelected} />}
       <View style={styles.labels}>
         <View style={styles.titleRow}>
           <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
@@ -70,7 +65,7 @@ export function DocumentCard({document, dateField, isSelected, ...props}) {
   );
 }
 
-const useStyles = createStyles(({colors}) => ({
+const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,14 +78,4 @@ const useStyles = createStyles(({colors}) => ({
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
   title: {flex: 1},
   details: {marginTop: 1},
-  checkbox: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    borderWidth: 1.5,
-    borderColor: colors.textSecondary,
-  },
-  checked: {borderColor: colors.accent, backgroundColor: colors.accent},
-}));
+});

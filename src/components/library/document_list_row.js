@@ -4,9 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {waitForDuration} from '../../utils/scheduling';
+import {getLongPressProps} from '../controls/long_press_props';
 import {Menu} from '../controls/menu';
 import {DocumentCard} from './document_card';
-import {buildDocumentMenu, getLongPressProps} from './menu_actions';
+import {buildDocumentMenu} from './menu_actions';
 import {SwipeToDelete} from './swipe_to_delete';
 
 const FADE_DURATION_MS = 140;

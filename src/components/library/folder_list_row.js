@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
+import {getLongPressProps} from '../controls/long_press_props';
 import {Menu} from '../controls/menu';
 import {useStore} from '../hooks/use_store';
 import {FolderRow} from './folder_row';
-import {getLongPressProps} from './menu_actions';
 import {useFolderActions} from './use_folder_actions';
 import {useLibraryAction} from './use_library_action';
 

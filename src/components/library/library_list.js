@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {CONTENT_COLUMN} from '../../theme/tokens';
 import {flattenFolders} from '../../utils/folder_tree';
 import {CardSegment} from '../controls/card_segment';
+import {LIST_PROPS} from '../controls/list_props';
 import {QueryPlaceholder} from '../controls/query_placeholder';
 import {SectionHeader} from '../controls/section_header';
 import {useBottomInset} from '../hooks/use_bottom_inset';
@@ -143,9 +144,9 @@ export const LibraryList = observer(function LibraryList({
         )}
         ListFooterComponent={documents.length === 0 && emptyState}
         onEndReached={documentsQuery.loadMore}
-        onEndReachedThreshold={2}
+
         onScrollBeginDrag={() => openRowRef.current?.close()}
-        maintainVisibleContentPosition={{disabled: true}}
+        {...LIST_PROPS}
         contentContainerStyle={{
           paddingTop: TOP_PADDING,
           paddingBottom: (selection.isActive ? 0 : bottomInset) + 16,

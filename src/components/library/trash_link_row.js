@@ -10,7 +10,7 @@ export function TrashLinkRow() {
   const navigation = useNavigation();
   const {data: documentCount} = useLiveQuery(
     useStore().library.countTrashedDocuments,
-    ['document'],
+    ['filing'],
   );
   return (
     <FolderRow

@@ -1,17 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {formatDate} from '../../i18n/formatting';
 import {countDaysUntilPurge} from '../../utils/trash_retention';
 import {Chip} from '../controls/chip';
 import {MenuButton} from '../controls/menu_button';
 import {Row} from '../controls/row';
+import {useFontScale} from '../hooks/use_text_size';
 
 const MIN_TEXT_WIDTH = 150;
 
 /** A trashed document. `actions` is the result of useTrashActions. */
 export function TrashRow({document, actions}) {
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   const title = document.displayTitle || t('common.untitled');
   return (
     <View style={styles.row}>

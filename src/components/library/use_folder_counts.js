@@ -9,7 +9,7 @@ import {useStore} from '../hooks/use_store';
  */
 export function useFolderCounts(tree) {
   const query = useLiveQuery(useStore().library.countDocumentsByFolder, [
-    'document',
+    'filing',
   ]);
   const rows = query.data;
   const data = useMemo(() => {

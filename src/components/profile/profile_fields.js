@@ -7,13 +7,14 @@ import {ColorPicker} from './color_picker';
 import {PhotoButton} from './photo_button';
 
 /** Photo, name and color. `nameProblem` is a result of findNameProblem. */
-export function ProfileFields({name, nameProblem, onChangeName}) {
+export function ProfileFields({name, nameProblem, nameInputRef, onChangeName}) {
   const {t} = useTranslation();
   return (
     <View>
       <View style={styles.identity}>
         <PhotoButton />
         <TextField
+          ref={nameInputRef}
           label={t('profile.name')}
           placeholder={t('profile.namePlaceholder')}
           value={name}

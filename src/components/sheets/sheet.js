@@ -1,3 +1,4 @@
+import {useLayoutEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import ActionSheet, {ScrollView, useSheetRef} from 'react-native-actions-sheet';
@@ -6,6 +7,7 @@ import {RADIUS, SCREEN_PADDING} from '../../theme/tokens';
 import {IconButton} from '../controls/icon_button';
 import {Text} from '../controls/text';
 import {ToastHost} from '../controls/toast_host';
+import {useKeyCommand, useKeyCommandBarrier} from '../hooks/use_key_command';
 import {createStyles} from '../hooks/use_theme';
 
 /** Returns `closeSheet(result?)`. An object passed as `result` resolves showSheet. */
@@ -32,11 +34,21 @@ export function Sheet({
   const closeSheet = useCloseSheet();
   const isMotionReduced = useReducedMotion();
 
+  // ActionSheet keeps the first onRequestClose that it was given, hence the ref.
+  const onRequestCloseRef = useRef(null);
+  useLayoutEffect(() => {
+    onRequestCloseRef.current = onRequestClose;
+  });
+  const canClose = () => onRequestCloseRef.current?.() ?? true;
+
   function requestClose() {
-    if (onRequestClose?.() ?? true) {
+    if (canClose()) {
       closeSheet();
     }
   }
+
+  useKeyCommandBarrier();
+  useKeyCommand('escape', requestClose);
 
   return (
     <ActionSheet
@@ -47,7 +59,7 @@ export function Sheet({
       indicatorStyle={styles.handle}
       backdropProps={{accessible: false, focusable: false, 'aria-hidden': true}}
       ExtraOverlayComponent={<ToastHost />}
-      onRequestClose={onRequestClose}
+      onRequestClose={canClose}
       {...props}>
       <View style={styles.titleRow} onAccessibilityEscape={requestClose}>
         <Text

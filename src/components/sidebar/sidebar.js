@@ -1,10 +1,11 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIDEBAR} from '../../theme/tokens';
 import {useLiveQuery} from '../hooks/use_live_query';
 import {useStore} from '../hooks/use_store';
+import {useFitsHeight} from '../hooks/use_text_size';
 import {createStyles} from '../hooks/use_theme';
 import {showScreen, useCurrentRoute} from '../layout/navigation_ref';
 import {SidebarDestinations} from './sidebar_destinations';
@@ -15,17 +16,14 @@ import {SidebarTree} from './sidebar_tree';
 // In a lower window, such as a phone in landscape, the destinations scroll with the tree.
 const MIN_PINNING_HEIGHT = 700;
 
-/** Returns the folder that the route shows, or the folder of its document, else null. */
-function useOpenFolderId({documentId, folderId}) {
+/** Returns the {id, folderId, offset} of the open document, or null. It lags a query behind `documentId`. */
+function useDocumentPosition(documentId) {
   const {library} = useStore();
-  const loadFolderId = useCallback(async () => {
-    const document = documentId && (await library.getDocument(documentId));
-    return document?.deletedAt === null ? document.folderId : null;
-  }, [library, documentId]);
-  const {data: documentFolderId = null} = useLiveQuery(loadFolderId, [
-    'document',
-  ]);
-  return documentId ? documentFolderId : (folderId ?? null);
+  const loadPosition = useCallback(
+    async () => documentId && library.getDocumentPosition(documentId),
+    [library, documentId],
+  );
+  return useLiveQuery(loadPosition, ['filing']).data ?? null;
 }
 
 /** The wide layout's navigation. It renders beside the navigator, outside any screen. */
@@ -33,10 +31,12 @@ export function Sidebar() {
   const {t} = useTranslation();
   const styles = useStyles();
   const {top, bottom, left} = useSafeAreaInsets();
-  const {height, fontScale} = useWindowDimensions();
+
   const {name, params = {}} = useCurrentRoute();
-  const openFolderId = useOpenFolderId(params);
-  const isPinned = height / fontScale >= MIN_PINNING_HEIGHT;
+  const openPosition = useDocumentPosition(params.documentId);
+  const openFolderId =
+    (params.documentId ? openPosition?.folderId : params.folderId) ?? null;
+  const isPinned = useFitsHeight(MIN_PINNING_HEIGHT);
   const destinations = <SidebarDestinations routeName={name} />;
   return (
     <View
@@ -51,11 +51,12 @@ export function Sidebar() {
           paddingLeft: left,
         },
       ]}>
-      <SidebarHeader folderId={openFolderId} />
+      <SidebarHeader folderId={openFolderId} isSelected={name === 'Settings'} />
       {isPinned && <View style={styles.destinations}>{destinations}</View>}
       <SidebarTree
         header={!isPinned && destinations}
         openDocumentId={params.documentId}
+        openPosition={openPosition}
         openFolderId={openFolderId}
       />
       <View style={styles.footer}>

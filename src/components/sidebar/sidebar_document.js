@@ -1,8 +1,9 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getLongPressProps} from '../controls/long_press_props';
 import {Menu} from '../controls/menu';
 import {showScreen, showTab} from '../layout/navigation_ref';
-import {buildDocumentMenu, getLongPressProps} from '../library/menu_actions';
+import {buildDocumentMenu} from '../library/menu_actions';
 import {SidebarRow} from './sidebar_row';
 
 /** `document` is undefined until its page has loaded. `actions` is the result of useDocumentActions. */

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {formatNumber} from '../../i18n/formatting';
+import {getLongPressProps} from '../controls/long_press_props';
 import {Menu} from '../controls/menu';
 import {useNewDocument} from '../hooks/use_new_document';
 import {showScreen} from '../layout/navigation_ref';
-import {getLongPressProps} from '../library/menu_actions';
 import {useFolderActions} from '../library/use_folder_actions';
 import {SidebarRow} from './sidebar_row';
 

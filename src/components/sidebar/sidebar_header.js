@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {MIN_TOUCH_TARGET} from '../../theme/tokens';
+import {HEADER_HEIGHT, MIN_TOUCH_TARGET} from '../../theme/tokens';
 import {Avatar} from '../controls/avatar';
 import {IconButton} from '../controls/icon_button';
 import {Text} from '../controls/text';
@@ -11,7 +11,10 @@ import {useStore} from '../hooks/use_store';
 import {showScreen} from '../layout/navigation_ref';
 
 /** The profile, which opens Settings, and New document, which files it in `folderId`. */
-export const SidebarHeader = observer(function SidebarHeader({folderId}) {
+export const SidebarHeader = observer(function SidebarHeader({
+  folderId,
+  isSelected,
+}) {
   const {t} = useTranslation();
   const {settings} = useStore();
   const openNewDocument = useNewDocument();
@@ -19,10 +22,15 @@ export const SidebarHeader = observer(function SidebarHeader({folderId}) {
     <View style={styles.header}>
       <Touchable
         aria-label={t('common.settings')}
+        aria-selected={isSelected}
         onPress={() => showScreen('Settings')}
         style={styles.profile}>
         <Avatar />
-        <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
+        <Text
+          variant="rowTitle"
+          color={isSelected ? 'accent' : 'text'}
+          numberOfLines={1}
+          style={styles.name}>
           {settings.name}
         </Text>
       </Touchable>
@@ -37,7 +45,7 @@ export const SidebarHeader = observer(function SidebarHeader({folderId}) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 60,
+    minHeight: HEADER_HEIGHT.wide,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: 20,

@@ -34,6 +34,7 @@ export function SidebarRow({
   return (
     <Touchable
       aria-label={label}
+      aria-valuetext={detail || undefined}
       aria-selected={isSelected}
       onPress={onPress}
       pressedStyle={styles.pressed}

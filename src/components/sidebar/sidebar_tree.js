@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {buildSidebarLayout, findSegment} from '../../utils/sidebar_layout';
 import {IconButton} from '../controls/icon_button';
+import {LIST_PROPS} from '../controls/list_props';
 import {QueryPlaceholder} from '../controls/query_placeholder';
 import {Text} from '../controls/text';
 import {useDocumentActions} from '../library/use_document_actions';
@@ -13,13 +14,19 @@ import {useFolderTree} from '../library/use_folder_tree';
 import {SidebarDocument} from './sidebar_document';
 import {SidebarFolder} from './sidebar_folder';
 import {useExpandedFolders} from './use_expanded_folders';
+import {useScrollToDocument} from './use_scroll_to_document';
 import {useVisibleDocuments} from './use_visible_documents';
 
 const EMPTY_LAYOUT = {segments: [], rowCount: 0};
 const VIEWABILITY = {minimumViewTime: 0};
 
-/** Every folder and document, below `header`. It reveals `openFolderId` and marks what is open. */
-export function SidebarTree({header, openDocumentId, openFolderId}) {
+/** Every folder and document, below `header`. It reveals and marks what is open. */
+export function SidebarTree({
+  header,
+  openDocumentId,
+  openPosition,
+  openFolderId,
+}) {
   const {t} = useTranslation();
   const documentActions = useDocumentActions();
   const {createFolder} = useFolderActions();
@@ -41,6 +48,7 @@ export function SidebarTree({header, openDocumentId, openFolderId}) {
   );
   const {query, getDocument, onViewableItemsChanged} =
     useVisibleDocuments(segments);
+  const scrollProps = useScrollToDocument(segments, openPosition);
   const failedQuery = [treeQuery, countsQuery, query].find(({error}) => error);
 
   function renderRow({index}) {
@@ -71,13 +79,13 @@ export function SidebarTree({header, openDocumentId, openFolderId}) {
 
   return (
     <FlashList
+      {...scrollProps}
       data={failedQuery ? [] : rowIndexes}
       keyExtractor={String}
       renderItem={renderRow}
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={onViewableItemsChanged}
-      maintainVisibleContentPosition={{disabled: true}}
-      keyboardShouldPersistTaps="handled"
+      {...LIST_PROPS}
       ListEmptyComponent={
         failedQuery && <QueryPlaceholder query={failedQuery} />
       }

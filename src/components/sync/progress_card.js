@@ -19,7 +19,6 @@ export const ProgressCard = observer(function ProgressCard() {
   return (
     <Card>
       <Row
-        accessible
         icon="clock"
         title={t('sync.lastSynced')}
         value={
@@ -29,7 +28,6 @@ export const ProgressCard = observer(function ProgressCard() {
         }
       />
       <Row
-        accessible
         icon="cloud-upload"
         title={t('sync.waitingChanges')}
         value={describeCount(waitingCount, t)}

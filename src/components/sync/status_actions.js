@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../controls/button';
+import {ButtonStack} from '../controls/button_stack';
 import {useSafeAction} from '../hooks/use_safe_action';
 import {useServices} from '../hooks/use_services';
 import {useStore} from '../hooks/use_store';
@@ -58,7 +59,7 @@ export const StatusActions = observer(function StatusActions() {
     },
   };
   return (
-    <View style={styles.actions}>
+    <ButtonStack style={styles.actions}>
       {(ACTIONS_BY_STATUS[sync.status] ?? DEFAULT_ACTIONS).map(
         (name, index) => (
           <Button
@@ -68,17 +69,8 @@ export const StatusActions = observer(function StatusActions() {
           />
         ),
       )}
-    </View>
+    </ButtonStack>
   );
 });
 
-const styles = StyleSheet.create({
-  actions: {
-    width: '100%',
-    maxWidth: 360,
-    alignSelf: 'center',
-    gap: 4,
-    marginTop: 16,
-    marginBottom: 20,
-  },
-});
+const styles = StyleSheet.create({actions: {marginTop: 16, marginBottom: 20}});

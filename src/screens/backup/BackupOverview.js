@@ -1,15 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../components/controls/button';
+import {ButtonStack} from '../../components/controls/button_stack';
 import {Card} from '../../components/controls/card';
 import {Row} from '../../components/controls/row';
 import {SectionHeader} from '../../components/controls/section_header';
+import {StepHeading} from '../../components/controls/step_heading';
 import {Text} from '../../components/controls/text';
 import {useStore} from '../../components/hooks/use_store';
 import {formatShortDate} from '../../i18n/formatting';
-import {BackupHeading} from './BackupHeading';
 import {OutcomeBanners} from './OutcomeBanners';
 
 export const BackupOverview = observer(function BackupOverview() {
@@ -20,7 +21,7 @@ export const BackupOverview = observer(function BackupOverview() {
   return (
     <>
       {outcome && <OutcomeBanners outcome={outcome} />}
-      <BackupHeading
+      <StepHeading
         icon={lastBackupAt ? 'shield-check' : 'archive'}
         title={
           lastBackupAt
@@ -29,10 +30,12 @@ export const BackupOverview = observer(function BackupOverview() {
         }
         message={t('backup.description')}
       />
-      <Button
-        label={t('backup.backUpNow')}
-        onPress={() => backup.createBackup()}
-      />
+      <ButtonStack>
+        <Button
+          label={t('backup.backUpNow')}
+          onPress={() => backup.createBackup()}
+        />
+      </ButtonStack>
       <View>
         <SectionHeader title={t('backup.bringIn')} />
         <Card>
@@ -52,11 +55,9 @@ export const BackupOverview = observer(function BackupOverview() {
           />
         </Card>
       </View>
-      <Text variant="secondary" color="textSecondary" style={styles.footnote}>
+      <Text variant="secondary" color="textSecondary">
         {t('backup.footnote')}
       </Text>
     </>
   );
 });
-
-const styles = StyleSheet.create({footnote: {paddingHorizontal: 4}});

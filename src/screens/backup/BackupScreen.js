@@ -44,4 +44,4 @@ export const BackupScreen = observer(function BackupScreen({route}) {
   );
 });
 
-const styles = StyleSheet.create({content: {maxWidth: 560, gap: 12}});
+const styles = StyleSheet.create({content: {gap: 12}});

@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/controls/banner';
 import {Button} from '../../components/controls/button';
+import {ButtonStack} from '../../components/controls/button_stack';
+import {StepHeading} from '../../components/controls/step_heading';
 import {useStore} from '../../components/hooks/use_store';
 import {showTab} from '../../components/layout/navigation_ref';
-import {BackupHeading} from './BackupHeading';
 import {CountRows} from './CountRows';
 
 const ICONS = {
@@ -19,7 +21,7 @@ export function RestoreResult() {
   const {invalidCount, missingAttachmentCount} = outcome;
   return (
     <>
-      <BackupHeading icon="circle-check" title={t('backup.restored.title')} />
+      <StepHeading icon="circle-check" title={t('backup.restored.title')} />
       <CountRows counts={outcome} icons={ICONS} keyPrefix="backup.restored" />
       {invalidCount > 0 && (
         <Banner title={t('backup.invalidItems', {count: invalidCount})} />
@@ -29,15 +31,19 @@ export function RestoreResult() {
           title={t('backup.missingInBackup', {count: missingAttachmentCount})}
         />
       )}
-      <Button
-        label={t('backup.restored.openLibrary')}
-        onPress={() => showTab('Library')}
-      />
-      <Button
-        variant="plain"
-        label={t('common.done')}
-        onPress={() => backup.dismissResult()}
-      />
+      <ButtonStack style={styles.buttons}>
+        <Button
+          label={t('backup.restored.openLibrary')}
+          onPress={() => showTab('Library')}
+        />
+        <Button
+          variant="plain"
+          label={t('common.done')}
+          onPress={() => backup.dismissResult()}
+        />
+      </ButtonStack>
     </>
   );
 }
+
+const styles = StyleSheet.create({buttons: {marginTop: 8}});

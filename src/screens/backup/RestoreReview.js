@@ -1,12 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/controls/banner';
 import {Button} from '../../components/controls/button';
+import {ButtonStack} from '../../components/controls/button_stack';
 import {Card} from '../../components/controls/card';
+import {StepHeading} from '../../components/controls/step_heading';
 import {ToggleRow} from '../../components/controls/toggle_row';
 import {useStore} from '../../components/hooks/use_store';
 import {formatDate} from '../../i18n/formatting';
-import {BackupHeading} from './BackupHeading';
 import {CountRows} from './CountRows';
 
 const ICONS = {
@@ -24,7 +26,7 @@ export function RestoreReview() {
   const [includesProfile, setIncludesProfile] = useState(isLibraryEmpty);
   return (
     <>
-      <BackupHeading
+      <StepHeading
         icon="archive-restore"
         title={t('backup.review.title', {
           date: formatDate(manifest.createdAt, 'date'),
@@ -47,15 +49,19 @@ export function RestoreReview() {
           onChange={setIncludesProfile}
         />
       </Card>
-      <Button
-        label={t('backup.review.confirm')}
-        onPress={() => backup.restoreBackup({includesProfile})}
-      />
-      <Button
-        variant="plainMuted"
-        label={t('common.cancel')}
-        onPress={() => backup.dismissResult()}
-      />
+      <ButtonStack style={styles.buttons}>
+        <Button
+          label={t('backup.review.confirm')}
+          onPress={() => backup.restoreBackup({includesProfile})}
+        />
+        <Button
+          variant="plainMuted"
+          label={t('common.cancel')}
+          onPress={() => backup.dismissResult()}
+        />
+      </ButtonStack>
     </>
   );
 }
+
+const styles = StyleSheet.create({buttons: {marginTop: 8}});

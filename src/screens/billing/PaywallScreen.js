@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {PaywallIntro} from '../../components/billing/paywall_intro';
 import {PaywallNotice} from '../../components/billing/paywall_notice';
 import {PlanList} from '../../components/billing/plan_list';
@@ -17,12 +17,9 @@ import {useStore} from '../../components/hooks/use_store';
 import {Screen} from '../../components/layout/screen';
 import {ScrollContent} from '../../components/layout/scroll_content';
 
-// Below this window height, the illustration would push Subscribe off the screen.
-const MIN_ILLUSTRATED_HEIGHT = 800;
-
 export const PaywallScreen = observer(function PaywallScreen({navigation}) {
   const {t} = useTranslation();
-  const {height, fontScale} = useWindowDimensions();
+
   const {activeOperation, entitlement, isSubscribed} = useStore().billing;
   const usage = useDocumentUsage();
   const {plans, errorCode, retry} = usePlans();
@@ -43,11 +40,7 @@ export const PaywallScreen = observer(function PaywallScreen({navigation}) {
         style={styles.close}
       />
       <ScrollContent bottomPadding={0} style={styles.content}>
-        <PaywallIntro
-          usage={usage}
-          isPlanChange={isOpenedForPlanChange}
-          hasIllustration={height / fontScale >= MIN_ILLUSTRATED_HEIGHT}
-        />
+        <PaywallIntro usage={usage} isPlanChange={isOpenedForPlanChange} />
         <PlanList
           plans={plans}
           errorCode={errorCode}

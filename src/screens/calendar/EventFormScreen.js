@@ -14,7 +14,7 @@ import {Card} from '../../components/controls/card';
 import {TextField} from '../../components/controls/text_field';
 import {ToggleRow} from '../../components/controls/toggle_row';
 import {ScreenHeader} from '../../components/header/screen_header';
-import {useServices} from '../../components/hooks/use_services';
+import {useConfirmDiscard} from '../../components/hooks/use_confirm_discard';
 import {useStore} from '../../components/hooks/use_store';
 import {Screen} from '../../components/layout/screen';
 import {ScrollContent} from '../../components/layout/scroll_content';
@@ -28,7 +28,7 @@ export const EventFormScreen = observer(function EventFormScreen({
 }) {
   const {t} = useTranslation();
   const {calendar, toast} = useStore();
-  const {dialogs} = useServices();
+  const confirmDiscard = useConfirmDiscard();
   const {event} = route.params;
   const form = useEventForm(route.params);
   const {values, setValues, errors, status, saveError} = form;
@@ -37,13 +37,7 @@ export const EventFormScreen = observer(function EventFormScreen({
   );
 
   usePreventRemove(form.isDirty && status !== 'saved', async ({data}) => {
-    const isConfirmed = await dialogs.confirm({
-      title: t('common.discardTitle'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await confirmDiscard()) {
       navigation.dispatch(data.action);
     }
   });
@@ -104,7 +98,7 @@ export const EventFormScreen = observer(function EventFormScreen({
         {event?.isRecurring && (
           <Banner icon="repeat" title={t('calendar.form.occurrenceOnly')} />
         )}
-        <TextField {...titleProps} autoFocus={!event} returnKeyType="done" />
+        <TextField {...titleProps} autoFocus={!event} enterKeyHint="done" />
         <Card>
           <ToggleRow
             title={t('calendar.event.allDay')}
@@ -131,7 +125,7 @@ export const EventFormScreen = observer(function EventFormScreen({
             onChange={form.setSelectedCalendar}
           />
         </Card>
-        <TextField {...locationProps} returnKeyType="done" />
+        <TextField {...locationProps} enterKeyHint="done" />
         <TextField {...notesProps} multiline inputStyle={styles.notes} />
       </ScrollContent>
     </Screen>

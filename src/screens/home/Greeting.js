@@ -31,9 +31,9 @@ export const Greeting = observer(function Greeting() {
       <Text variant="secondary" color="textSecondary">
         {formatDate(today, 'weekdayMonthDay')}
       </Text>
-      <Text variant="screenTitle" role="heading" maxFontSizeMultiplier={1.4}>
+      <Text variant="screenTitle" role="heading">
         {before}
-        <Text variant="screenTitle" color="accent" maxFontSizeMultiplier={1.4}>
+        <Text variant="screenTitle" color="accent">
           {name}
         </Text>
         {after}

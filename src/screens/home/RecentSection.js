@@ -4,11 +4,13 @@ import {DocumentCell} from '../../components/cells/document_cell';
 import {Card} from '../../components/controls/card';
 import {SectionHeader} from '../../components/controls/section_header';
 import {Text} from '../../components/controls/text';
+import {useLargeText} from '../../components/hooks/use_text_size';
 import {formatRelativeTime} from '../../i18n/formatting';
 
 export function RecentSection({documents}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const showsTime = !useLargeText();
   return (
     <>
       <SectionHeader
@@ -24,9 +26,11 @@ export function RecentSection({documents}) {
             key={document.id}
             document={document}
             trailing={
-              <Text variant="caption" color="textSecondary">
-                {formatRelativeTime(document.openedAt ?? document.updatedAt)}
-              </Text>
+              showsTime && (
+                <Text variant="caption" color="textSecondary">
+                  {formatRelativeTime(document.openedAt ?? document.updatedAt)}
+                </Text>
+              )
             }
             onPress={() =>
               navigation.navigate('Editor', {documentId: document.id})

@@ -47,7 +47,8 @@ export const FolderScreen = observer(function FolderScreen({
 
   return (
     <Screen>
-      <ScreenHeader>
+      <ScreenHeader isInColumn>
+        {' '}
         {selection.isActive && <SelectionButtons content={content} />}
         {!selection.isActive && folder && (
           <>
@@ -80,11 +81,7 @@ export const FolderScreen = observer(function FolderScreen({
               ...path.slice(0, -1).map(({name}) => name),
             ].join(' › ')}
           </Text>
-          <Text
-            variant="screenTitle"
-            role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}>
+          <Text variant="screenTitle" role="heading" numberOfLines={2}>
             {selection.isActive
               ? t('library.selection.count', {count: selection.ids.size})
               : folder.name}

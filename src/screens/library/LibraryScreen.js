@@ -25,7 +25,7 @@ export const LibraryScreen = observer(function LibraryScreen() {
   const {createFolder} = useFolderActions();
   const [tagKey, setTagKey] = useState(null);
   const content = useLibraryContent({tagKey});
-  const {data: tags} = useLiveQuery(library.listTags, ['tag', 'document']);
+  const {data: tags} = useLiveQuery(library.listTags, ['tag', 'filing']);
   const {selection, documentsQuery} = content;
   const activeTag = tags?.find(tag => tag.tagKey === tagKey);
   // The filter ends when its tag is renamed, deleted or left without documents.

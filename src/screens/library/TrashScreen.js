@@ -1,13 +1,11 @@
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/controls/button';
-import {CardSegment} from '../../components/controls/card_segment';
+import {CardList} from '../../components/controls/card_list';
 import {EmptyState} from '../../components/controls/empty_state';
 import {QueryPlaceholder} from '../../components/controls/query_placeholder';
 import {Text} from '../../components/controls/text';
 import {ScreenHeader} from '../../components/header/screen_header';
-import {useBottomInset} from '../../components/hooks/use_bottom_inset';
 import {usePagedQuery} from '../../components/hooks/use_paged_query';
 import {useStore} from '../../components/hooks/use_store';
 import {showTab} from '../../components/layout/navigation_ref';
@@ -15,12 +13,11 @@ import {Screen} from '../../components/layout/screen';
 import {ScrollContent} from '../../components/layout/scroll_content';
 import {TrashRow} from '../../components/library/trash_row';
 import {useTrashActions} from '../../components/library/use_trash_actions';
-import {CONTENT_COLUMN} from '../../theme/tokens';
 import {TRASH_RETENTION_DAYS} from '../../utils/limits';
 
 export function TrashScreen() {
   const {t} = useTranslation();
-  const bottomInset = useBottomInset();
+
   const actions = useTrashActions();
   const query = usePagedQuery(useStore().library.listTrashedDocuments, [
     'document',
@@ -28,17 +25,9 @@ export function TrashScreen() {
   const {rows} = query;
   const retention = t('library.trash.retention', {count: TRASH_RETENTION_DAYS});
 
-  const renderItem = ({item, index}) => (
-    <View style={styles.column}>
-      <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-        <TrashRow document={item} actions={actions} />
-      </CardSegment>
-    </View>
-  );
-
   return (
     <Screen>
-      <ScreenHeader title={t('library.trash.title')}>
+      <ScreenHeader isInSidebar title={t('library.trash.title')}>
         {rows?.length > 0 && (
           <Button
             variant="plainDanger"
@@ -64,22 +53,21 @@ export function TrashScreen() {
         </ScrollContent>
       )}
       {rows?.length > 0 && (
-        <FlashList
+        <CardList
           data={rows}
           keyExtractor={document => document.id}
-          renderItem={renderItem}
-          ListHeaderComponent={
+          renderRow={document => (
+            <TrashRow document={document} actions={actions} />
+          )}
+          header={
             <Text
               variant="secondary"
               color="textSecondary"
-              style={[styles.column, styles.retention]}>
+              style={styles.retention}>
               {retention}
             </Text>
           }
           onEndReached={query.loadMore}
-          onEndReachedThreshold={2}
-          maintainVisibleContentPosition={{disabled: true}}
-          contentContainerStyle={{paddingBottom: bottomInset + 24}}
         />
       )}
     </Screen>
@@ -87,7 +75,6 @@ export function TrashScreen() {
 }
 
 const styles = StyleSheet.create({
-  column: CONTENT_COLUMN,
   retention: {paddingTop: 6, paddingBottom: 12},
   emptyButton: {maxWidth: '55%'},
 });

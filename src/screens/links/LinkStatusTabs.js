@@ -14,7 +14,7 @@ export function LinkStatusTabs({status, onChange}) {
           value: 'toSee',
           label: [t('links.toSee'), countLabel].filter(Boolean).join(' · '),
         },
-        {value: 'seen', label: t('links.seen')},
+        {value: 'seen', label: t('links.seenTab')},
       ]}
       value={status}
       onChange={onChange}

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {LinkCell} from '../../components/cells/link_cell';
 import {CardSegment} from '../../components/controls/card_segment';
 import {IconButton} from '../../components/controls/icon_button';
+import {LIST_PROPS} from '../../components/controls/list_props';
 import {QueryPlaceholder} from '../../components/controls/query_placeholder';
 import {SearchField} from '../../components/controls/search_field';
 import {SectionHeader} from '../../components/controls/section_header';
@@ -17,9 +18,9 @@ import {Screen} from '../../components/layout/screen';
 import {showSheet} from '../../components/sheets/show_sheet';
 import {LINK_TOPICS} from '../../stores/LinksStore';
 import {CONTENT_COLUMN} from '../../theme/tokens';
-import {buildLinkItems} from './link_sections';
-import {LinksEmptyState} from './LinksEmptyState';
 import {LinkStatusTabs} from './LinkStatusTabs';
+import {LinksEmptyState} from './LinksEmptyState';
+import {buildLinkItems} from './link_sections';
 
 export function LinksScreen() {
   const {t} = useTranslation();
@@ -123,10 +124,7 @@ export function LinksScreen() {
           keyExtractor={item => item.key}
           getItemType={item => (item.link ? 'link' : 'header')}
           onEndReached={query.loadMore}
-          onEndReachedThreshold={2}
-          maintainVisibleContentPosition={{disabled: true}}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          {...LIST_PROPS}
           contentContainerStyle={{paddingBottom: bottomInset + 24}}
         />
       )}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/controls/button';
@@ -22,6 +22,7 @@ export function OnboardingScreen() {
   const store = useStore();
   const runAction = useSafeAction();
   const isWide = useWideLayout();
+  const nameInputRef = useRef(null);
   const [name, setName] = useState('');
   const [addsExamples, setAddsExamples] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -31,6 +32,8 @@ export function OnboardingScreen() {
   async function finishOnboarding() {
     setHasSubmitted(true);
     if (nameProblem) {
+      // On a small window, the field and its error are out of view.
+      nameInputRef.current.focus();
       return;
     }
     setIsBusy(true);
@@ -55,7 +58,7 @@ export function OnboardingScreen() {
         <Text
           variant="screenTitle"
           role="heading"
-          maxFontSizeMultiplier={1.4}
+
           style={styles.title}>
           {t('onboarding.title')}
         </Text>
@@ -65,6 +68,7 @@ export function OnboardingScreen() {
         <ProfileFields
           name={name}
           nameProblem={hasSubmitted || name.trim() ? nameProblem : null}
+          nameInputRef={nameInputRef}
           onChangeName={setName}
         />
         <SectionHeader title={t('profile.theme')} />

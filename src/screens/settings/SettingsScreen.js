@@ -7,6 +7,7 @@ import {Avatar} from '../../components/controls/avatar';
 import {Card} from '../../components/controls/card';
 import {Row} from '../../components/controls/row';
 import {SectionHeader} from '../../components/controls/section_header';
+import {Text} from '../../components/controls/text';
 import {CardShapePicker} from '../../components/favorites/card_shape_picker';
 import {ScreenHeader} from '../../components/header/screen_header';
 import {useStore} from '../../components/hooks/use_store';
@@ -22,11 +23,12 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
   const {name, language} = useStore().settings;
   return (
     <Screen>
-      <ScreenHeader title={t('common.settings')} />
+      <ScreenHeader isInSidebar title={t('common.settings')} />
       <ScrollContent>
         <Card style={styles.profile}>
           <Row
             leading={<Avatar size={48} />}
+            aria-label={`${name}, ${t('settings.profileDetail')}`}
             title={name}
             subtitle={t('settings.profileDetail')}
             hasChevron
@@ -36,7 +38,12 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
         <SectionHeader title={t('settings.appearance')} />
         <View style={styles.appearance}>
           <ThemePicker />
-          <CardShapePicker />
+          <View style={styles.cardShape}>
+            <Text variant="label" color="textSecondary" aria-hidden>
+              {t('library.favorites.shapeLabel')}
+            </Text>
+            <CardShapePicker />
+          </View>
           <Card>
             <Row
               icon="languages"
@@ -65,5 +72,6 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
 
 const styles = StyleSheet.create({
   profile: {marginTop: 4},
-  appearance: {gap: 10},
+  appearance: {gap: 12},
+  cardShape: {gap: 6},
 });

@@ -6,10 +6,11 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {SheetProvider} from 'react-native-actions-sheet';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useTheme} from '../../components/hooks/use_theme';
 import {navigationRef} from '../../components/layout/navigation_ref';
-import {ROUTES} from './routes';
 import {Workspace} from './Workspace';
+import {ROUTES} from './routes';
 
 const Stack = createNativeStackNavigator();
 
@@ -30,6 +31,7 @@ function buildNavigationTheme({scheme, colors}) {
 
 export function AppNavigator() {
   const theme = useTheme();
+  const motionOptions = useReducedMotion() && {animation: 'fade'};
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   return (
     <NavigationContainer
@@ -40,7 +42,11 @@ export function AppNavigator() {
         <Workspace>
           <Stack.Navigator screenOptions={{headerShown: false}}>
             {ROUTES.map(route => (
-              <Stack.Screen key={route.name} {...route} />
+              <Stack.Screen
+                key={route.name}
+                {...route}
+                options={{...route.options, ...motionOptions}}
+              />
             ))}
           </Stack.Navigator>
         </Workspace>

@@ -4,6 +4,7 @@ import {listFavoriteDocuments} from '../../database/favorites';
 import {countFolderContents, loadFolderTree} from '../../database/folders';
 import {
   countDocumentsByFolder,
+  getDocumentPosition,
   listDocumentTitles,
   listLibraryDocumentIds,
   listLibraryDocuments,
@@ -20,6 +21,7 @@ export function createLibraryQueries(self) {
     getEnv(self).database.read(reader => runQuery(reader, argument));
   return {
     getDocument: bindQuery(getDocument),
+    getDocumentPosition: bindQuery(getDocumentPosition),
     listDocuments: bindQuery(listLibraryDocuments),
     listDocumentIds: bindQuery(listLibraryDocumentIds),
     listDocumentTitles: bindQuery(listDocumentTitles),

@@ -8,6 +8,8 @@ import {Sheet, useCloseSheet} from '../sheet';
 import {ChoiceGrid} from './choice_grid';
 
 const MINUTE_STEP = 5;
+const COLUMN_COUNTS = [6, 4, 3, 2];
+const MIN_COLUMN_WIDTH = 60;
 
 const listPaddedNumbers = (count, step) =>
   Array.from({length: count}, (_, index) =>
@@ -21,7 +23,10 @@ export function TimePickerSheet({title, time: initialTime}) {
   const {fontScale, width} = useWindowDimensions();
   const [time, setTime] = useState(initialTime);
   const [hour, minute] = time.split(':');
-  const columnCount = width / fontScale < 360 ? 4 : 6;
+  const columnCount =
+    COLUMN_COUNTS.find(
+      count => width / fontScale >= count * MIN_COLUMN_WIDTH,
+    ) ?? COLUMN_COUNTS.at(-1);
   const minutes = new Set([
     ...listPaddedNumbers(60 / MINUTE_STEP, MINUTE_STEP),
     initialTime.slice(3),

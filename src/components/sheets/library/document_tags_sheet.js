@@ -1,4 +1,4 @@
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatNumber} from '../../../i18n/formatting';
@@ -54,16 +54,14 @@ export function DocumentTagsSheet({documentIds}) {
     }, setError);
   const addTypedTags = () => addTags(() => parseTagList(text));
 
-  // Closing adds the typed tag first, so that it is not lost. ActionSheet keeps
-  // the first onRequestClose that it was given, hence the ref.
-  const requestCloseRef = useRef(null);
-  requestCloseRef.current = () => {
+  // Closing adds the typed tag first, so that it is not lost.
+  function requestClose() {
     if (text.trim() === '' || error) {
       return true;
     }
     addTypedTags().then(isAdded => isAdded && closeSheet());
     return false;
-  };
+  }
 
   const field = (
     <TextField
@@ -94,7 +92,7 @@ export function DocumentTagsSheet({documentIds}) {
     <Sheet
       title={t('library.tags.title')}
       header={field}
-      onRequestClose={() => requestCloseRef.current()}>
+      onRequestClose={requestClose}>
       <View style={styles.body}>
         {!tagsQuery.data && <QueryPlaceholder query={tagsQuery} />}
         <View style={styles.chips}>

@@ -3,6 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ScrollView} from 'react-native-actions-sheet';
 import {SCREEN_PADDING} from '../../../theme/tokens';
 import {CardSegment} from '../../controls/card_segment';
+import {LIST_PROPS} from '../../controls/list_props';
 
 const ROW_HEIGHT = 52;
 const MAX_WINDOW_FRACTION = 0.6;
@@ -29,8 +30,7 @@ export function SheetList({
           </CardSegment>
         )}
         renderScrollComponent={ScrollView}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{disabled: true}}
+        {...LIST_PROPS}
         contentContainerStyle={styles.content}
         {...listProps}
       />

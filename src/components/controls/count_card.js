@@ -1,17 +1,17 @@
 import {formatNumber} from '../../i18n/formatting';
-import {Card} from '../controls/card';
-import {Row} from '../controls/row';
+import {Card} from './card';
+import {Row} from './row';
 
-/** Lists those of `rows` ({icon, title, count}) whose count is not zero. */
+/** Lists those of `rows` ({icon, title, count, showsZero?}) whose count is not zero. */
 export function CountCard({rows}) {
-  const shownRows = rows.filter(row => row.count > 0);
+  const shownRows = rows.filter(row => row.count > 0 || row.showsZero);
   return (
     shownRows.length > 0 && (
       <Card>
         {shownRows.map(({icon, title, count}) => (
           <Row
             key={icon}
-            accessible
+            aria-label={`${title}, ${count}`}
             icon={icon}
             title={title}
             value={formatNumber(count)}

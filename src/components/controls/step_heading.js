@@ -1,17 +1,17 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Text} from '../controls/text';
+import {StyleSheet, View} from 'react-native';
+import {useFitsHeight} from '../hooks/use_text_size';
 import {PagesIllustration} from '../illustrations/pages_illustration';
+import {Text} from './text';
 
 // On a shorter window, the illustration would push the step's content out of view.
 const MIN_ILLUSTRATED_HEIGHT = 640;
 
+/** The illustration, title and optional sentence at the top of a step of import or backup. */
 export function StepHeading({icon, title, message}) {
-  const {height, fontScale} = useWindowDimensions();
+  const hasIllustration = useFitsHeight(MIN_ILLUSTRATED_HEIGHT);
   return (
     <View style={styles.container}>
-      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
-        <PagesIllustration icon={icon} />
-      )}
+      {hasIllustration && <PagesIllustration icon={icon} />}
       <Text
         variant="heading1"
         role="heading"
@@ -19,15 +19,17 @@ export function StepHeading({icon, title, message}) {
         style={styles.title}>
         {title}
       </Text>
-      <Text variant="secondary" color="textSecondary" style={styles.message}>
-        {message}
-      </Text>
+      {Boolean(message) && (
+        <Text variant="secondary" color="textSecondary" style={styles.message}>
+          {message}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {alignItems: 'center', gap: 6, paddingTop: 8, paddingBottom: 20},
+  container: {alignItems: 'center', gap: 6, paddingTop: 8, paddingBottom: 16},
   title: {marginTop: 10, textAlign: 'center'},
   message: {maxWidth: 320, textAlign: 'center'},
 });

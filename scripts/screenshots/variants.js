@@ -1,0 +1,45 @@
+const PHONE = {width: 390, height: 844, insets: {top: 47, bottom: 34}};
+const SMALL_PHONE = {width: 320, height: 568, insets: {top: 20, bottom: 0}};
+const TABLET = {width: 1180, height: 820, insets: {top: 24, bottom: 20}};
+const DEFAULTS = {language: 'en', fontScale: 1, schemes: ['light', 'dark']};
+
+const MAIN_SCENE_NAMES = [
+  'onboarding',
+  'home',
+  'library',
+  'library_selection',
+  'trash',
+  'links',
+  'search',
+  'editor',
+  'block_chooser',
+  'calendar_month',
+  'calendar_year',
+  'day_picker',
+  'event_form',
+  'settings',
+  'paywall',
+  'backup',
+  'import',
+  'sync_unavailable',
+];
+
+const createLanguageVariant = language => ({
+  ...DEFAULTS,
+  ...PHONE,
+  language,
+  schemes: ['light'],
+  sceneNames: MAIN_SCENE_NAMES,
+});
+
+const VARIANTS = {
+  320: {...DEFAULTS, ...SMALL_PHONE},
+  390: {...DEFAULTS, ...PHONE},
+  1180: {...DEFAULTS, ...TABLET},
+  large_text: {...DEFAULTS, ...PHONE, fontScale: 2, schemes: ['light']},
+  de: createLanguageVariant('de'),
+  ru: createLanguageVariant('ru'),
+  ja: createLanguageVariant('ja'),
+};
+
+module.exports = {VARIANTS};
