@@ -39,7 +39,10 @@ class BlockBuilder {
     list.marker = token.markup;
     list.hasText = false;
     if (type === 'numbered') {
-      this.context.itemNumbers.set(list.item, list.nextNumber);
+      this.context.itemNumbers.set(list.item, {
+        number: list.nextNumber,
+        writtenNumber: token.info,
+      });
       list.nextNumber += 1;
     }
     this.blocks.push(list.item);
@@ -204,21 +207,23 @@ class BlockBuilder {
  * The app numbers each run of items from 1. An item whose written number would
  * change, as after a code block, becomes a paragraph that keeps the number.
  */
-function preserveItemNumbers(blocks, itemNumbers) {
+function preserveItemNumbers(blocks, {itemNumbers, splitsLines}) {
   let counts = [];
-  return blocks.map(block => {
+  return blocks.flatMap(block => {
     const indent = block.content.indent ?? 0;
     const count = (counts[indent] ?? 0) + 1;
     counts = counts.slice(0, indent);
     if (block.type !== 'numbered') {
       return block;
     }
-    if (itemNumbers.get(block) === count) {
+    const {number, writtenNumber} = itemNumbers.get(block);
+    if (number === count) {
       counts[indent] = count;
       return block;
     }
     counts = [];
-    return createParagraph(`${itemNumbers.get(block)}. ${block.content.text}`);
+    const text = `${writtenNumber}. ${block.content.text}`;
+    return (splitsLines ? text.split(/\n+/) : [text]).map(createParagraph);
   });
 }
 
@@ -241,7 +246,5 @@ export function parseBlocks(markdown, {resolveReference, splitsLines = false}) {
   const blocks = builder.blocks.filter(
     block => !usedHrefs.has(definitionHrefs.get(block)),
   );
-  return itemNumbers.size > 0
-    ? preserveItemNumbers(blocks, itemNumbers)
-    : blocks;
+  return itemNumbers.size > 0 ? preserveItemNumbers(blocks, context) : blocks;
 }
