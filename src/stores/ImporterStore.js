@@ -12,10 +12,11 @@ import {FREE_DOCUMENT_LIMIT} from '../utils/limits';
 const IDLE_STATE = {status: 'idle', plan: null, result: null, failure: null};
 
 function describeFailure(error) {
+  if (error.code === 'ERR_CANCELLED') {
+    return null;
+  }
   if (error instanceof ImportError) {
-    return error.reason === 'cancelled'
-      ? null
-      : {reason: error.reason, fileName: error.fileName};
+    return {reason: error.reason, fileName: error.fileName};
   }
   return {reason: isStorageFullError(error) ? 'storageFull' : 'unknown'};
 }

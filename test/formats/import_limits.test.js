@@ -80,7 +80,7 @@ describe('an unfinished import', () => {
       signal: controller.signal,
       onProgress: () => controller.abort(),
     });
-    await expect(result).rejects.toMatchObject({reason: 'cancelled'});
+    await expect(result).rejects.toMatchObject({code: 'ERR_CANCELLED'});
     await expectEmptyLibrary(environment);
   });
 

@@ -1,6 +1,7 @@
 // An entry is one file: {path, sizeBytes, filePath, readText()}. A collection is
 // the entries of one archive, or of all the other picked files together.
 import {getFileExtension} from '../../utils/attachment_paths';
+import {throwIfAborted} from '../../utils/cancellation';
 import {
   ArchiveError,
   extractArchive,
@@ -8,7 +9,7 @@ import {
 } from '../archive_extraction';
 import {MANIFEST_PATH} from '../backup/layout';
 import {isDocumentPath} from '../markdown/references';
-import {ImportError, throwIfAborted} from './import_error';
+import {ImportError} from './import_error';
 import {
   getDirectoryPrefix,
   getFileName,

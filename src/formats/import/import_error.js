@@ -1,5 +1,5 @@
 /**
- * `reason` is cancelled, backup, or the reason of an ArchiveError. `fileName`
+ * `reason` is backup, or the reason of an ArchiveError. `fileName`
  * is the picked file that caused it.
  */
 export class ImportError extends Error {
@@ -8,11 +8,5 @@ export class ImportError extends Error {
     this.name = 'ImportError';
     this.reason = reason;
     this.fileName = fileName;
-  }
-}
-
-export function throwIfAborted(signal) {
-  if (signal?.aborted) {
-    throw new ImportError('cancelled');
   }
 }

@@ -1,8 +1,8 @@
+import {throwIfAborted} from '../../utils/cancellation';
 import {groupItems} from '../../utils/collections';
 import {MAX_TEXT_BYTES} from '../../utils/limits';
 import {yieldToScreen} from '../../utils/scheduling';
 import {collectEntries} from './collect_entries';
-import {throwIfAborted} from './import_error';
 import {getImportDirectory, isSystemPath} from './paths';
 import {createReferenceIndex} from './reference_index';
 import {detectSource} from './sources';

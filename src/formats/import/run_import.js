@@ -5,12 +5,12 @@ import {
   getAttachmentDirectory,
   getAttachmentPath,
 } from '../../utils/attachment_paths';
+import {throwIfAborted} from '../../utils/cancellation';
 import {MAX_FOLDER_DEPTH} from '../../utils/limits';
 import {yieldToScreen} from '../../utils/scheduling';
 import {convertNote} from './convert_note';
 import {discardImports} from './discard_imports';
 import {createFolderAllocator} from './folder_allocator';
-import {throwIfAborted} from './import_error';
 
 // A batch is one transaction, which an edit may have to wait for.
 const BATCH_LIMITS = {noteCount: 100, blockCount: 1500, attachmentCount: 20};
