@@ -3,6 +3,8 @@ import {Database} from 'node-sqlite3-wasm';
 /** Opens the SQLite file at `filePath` behind the subset of expo-sqlite that the app uses. */
 export function openSqliteDriver(filePath) {
   const connection = new Database(filePath);
+  // Otherwise the library makes and removes a lock directory around each statement.
+  connection.exec('PRAGMA locking_mode = EXCLUSIVE');
   return {
     async execAsync(sql) {
       connection.exec(sql);

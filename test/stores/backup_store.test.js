@@ -1,67 +1,74 @@
-import {getEnv} from 'mobx-state-tree';
-import {loadDocument} from '../../src/database/documents';
-import {createRootStore} from '../../src/stores/RootStore';
-import {createFakeSyncStore} from '../fakes/sync_store';
-import {createHeadlessServices} from '../fakes/headless_services';
-import {createTestBackup} from '../support/archives';
-import {createTemporaryDirectory, registerCleanup} from '../support/cleanup';
-import {ACCOUNT_ID} from '../sync/support/device';
-import {DOCUMENT_ID, openSyncedDevices} from '../sync/support/devices';
+import fs from 'node:fs';
+import {PNG_BYTES} from '../fakes/pickers';
+import {buildZip, editZippedJson} from '../support/archives';
+import {openLibrary} from '../support/library_store';
+import {createSampleBackup} from '../support/sample_backup';
+import {readZip} from '../support/zip_reader';
 
-const createServices = () =>
-  createHeadlessServices({directory: createTemporaryDirectory()});
+const MANIFEST = 'ribbonleaf-backup.json';
 
-/** Opens a device that has not synced yet, reviewing a backup that predates two synced edits. */
-async function reviewOldBackup() {
-  const {cloud, phone} = await openSyncedDevices(['Pack tent', 'Book ferry']);
-  const {content} = await createTestBackup({
-    database: phone.database,
-    services: createServices(),
-  });
-  await phone.editBlock(0, {text: 'Pack tent, stove'});
-  await phone.deleteBlock(1);
-  await phone.sync();
-
-  const services = createServices();
-  services.syncStore = createFakeSyncStore({
-    files: services.files,
-    cloud,
-    accountId: ACCOUNT_ID,
-  });
-  const store = await createRootStore(services);
-  registerCleanup(store.close);
+async function restoreIntoEmptyLibrary(content) {
+  const {store, services} = await openLibrary();
   services.pickers.queueFiles([{fileName: 'backup.zip', content}]);
   await store.backup.chooseBackup();
-  return {store, services};
+  await store.backup.restoreBackup({includesProfile: true});
+  return {profile: store.settings.profile, files: services.files};
 }
 
-async function readTexts(store) {
-  const {blocks} = await getEnv(store).database.read(reader =>
-    loadDocument(reader, DOCUMENT_ID),
+test('a second request during a backup is ignored', async () => {
+  const {store, services} = await openLibrary();
+  await Promise.all([store.backup.createBackup(), store.backup.createBackup()]);
+  expect(services.pickers.savedFiles).toHaveLength(1);
+});
+
+test('the archive holds the profile, and no other setting or entitlement', async () => {
+  const entries = readZip(await createSampleBackup(0));
+  expect(Object.keys(entries).sort()).toEqual([
+    'data/profile-photo.jpg',
+    MANIFEST,
+  ]);
+  expect(JSON.parse(entries[MANIFEST])).toEqual({
+    format: 'ribbonleaf-backup',
+    version: 1,
+    createdAt: expect.any(Number),
+    pageCounts: {folders: 0, documents: 0, links: 0},
+    profile: {
+      name: 'Ines',
+      color: expect.any(String),
+      theme: 'dark',
+      cardShape: 'hexagon',
+    },
+  });
+});
+
+test('a restore takes the profile and its photo', async () => {
+  const {profile, files} = await restoreIntoEmptyLibrary(
+    await createSampleBackup(),
   );
-  return blocks.map(block => block.content.text);
-}
-
-test('a restore before the first sync brings back no text that iCloud has replaced', async () => {
-  const {store} = await reviewOldBackup();
-  await store.backup.restoreBackup({includesProfile: false});
-  await store.sync.syncNow();
-  expect(await readTexts(store)).toEqual(['Pack tent, stove']);
+  expect(profile).toMatchObject({
+    name: 'Ines',
+    theme: 'dark',
+    cardShape: 'hexagon',
+  });
+  expect(
+    fs.readFileSync(`${files.documentDirectory}/${profile.photoPath}`),
+  ).toEqual(PNG_BYTES);
 });
 
-test('a restore goes ahead while iCloud is unreachable', async () => {
-  const {store, services} = await reviewOldBackup();
-  services.syncStore.isOnline = false;
-  await store.backup.restoreBackup({includesProfile: false});
-  expect(await readTexts(store)).toEqual(['Pack tent', 'Book ferry']);
+test('an unknown profile value keeps the current one', async () => {
+  const content = editZippedJson(
+    await createSampleBackup(),
+    MANIFEST,
+    manifest => (manifest.profile.theme = 'sepia'),
+  );
+  const {profile} = await restoreIntoEmptyLibrary(content);
+  expect(profile).toMatchObject({name: 'Ines', theme: 'system'});
 });
 
-test('a restore can be cancelled while it waits for iCloud', async () => {
-  const {store, services} = await reviewOldBackup();
-  services.syncStore.pull = () => {
-    store.backup.cancelJob();
-    return new Promise(() => {});
-  };
-  await store.backup.restoreBackup({includesProfile: false});
-  expect(store.backup.outcome).toEqual({kind: 'restoreCancelled'});
+test.each([
+  ['no ZIP file', 'plain text'],
+  ['a damaged backup', buildZip({[MANIFEST]: '{'})],
+])('refusing %s leaves nothing in the cache', async (description, content) => {
+  const {files} = await restoreIntoEmptyLibrary(content);
+  expect(fs.readdirSync(files.cacheDirectory)).toEqual([]);
 });
