@@ -137,6 +137,15 @@ test('a missing image appears when its attachment arrives', async () => {
   expect(screen.getByHintText('Opens it full screen')).toBeOnTheScreen();
 });
 
+test('an image without stored dimensions takes the measured ones', async () => {
+  const {services} = await openNotes('Editor');
+  services.pickers.queueImage({width: 0, height: 0});
+  await addBlock('Image');
+  expect(screen.getByHintText('Opens it full screen')).toHaveStyle({
+    aspectRatio: 320 / 240,
+  });
+});
+
 test('an image that cannot be decoded says so', async () => {
   await addImage();
   fireEvent(screen.UNSAFE_getByType(Image), 'error');

@@ -19,7 +19,7 @@ export const SaveFailureBanner = observer(function SaveFailureBanner({saver}) {
               ? 'editor.saveFailed.storageFull'
               : 'editor.saveFailed.message',
           )}
-          trailing={
+          value={
             <Button
               variant="plainDanger"
               label={t('common.retry')}

@@ -15,12 +15,11 @@ export function ReaderHeading({document}) {
         <Banner
           icon="trash-2"
           title={t('blocks.reader.inTrash')}
-          trailing={
+          value={
             <Button
               variant="plain"
               label={t('blocks.reader.restore')}
               onPress={() => restoreDocument(document)}
-              style={styles.restoreButton}
             />
           }
           style={styles.banner}
@@ -38,5 +37,4 @@ export function ReaderHeading({document}) {
 const styles = StyleSheet.create({
   heading: {gap: 16, paddingBottom: 8},
   banner: {paddingVertical: 4, paddingRight: 4},
-  restoreButton: {maxWidth: '50%'},
 });

@@ -1,4 +1,5 @@
-import {getRecords, saveRecords} from '../../database/records';
+import {createAttachment} from '../../database/attachments';
+import {getRecords} from '../../database/records';
 import {mergeContent} from '../../editor/block_content';
 import {
   getAttachmentLocalPath,
@@ -90,9 +91,12 @@ export class BlockClipboard {
         getAttachmentPath(files, copy),
       );
       await this.database.write(transaction =>
-        saveRecords(transaction, 'attachment', [
-          {...copy, updatedAt: transaction.now},
-        ]),
+        createAttachment(transaction, copy),
+      );
+    }
+    if (sources.length < copyIds.size) {
+      throw new Error(
+        `Found ${sources.length} of the ${copyIds.size} attachments in copyIds`,
       );
     }
   }

@@ -3,7 +3,7 @@ import {loadDocument} from '../../database/documents';
 import {loadPartialDocument} from '../../database/partial_documents';
 import {createTitleBlock, TITLE_ID} from '../../editor/block_sequence';
 import {saveDrafts} from '../../sync/save_drafts';
-import {indexById, splitIntoBatches} from '../../utils/collections';
+import {indexById} from '../../utils/collections';
 
 const FIRST_SCREEN_BLOCK_COUNT = 100;
 const WRITE_BATCH_SIZE = 500;
@@ -15,14 +15,6 @@ const isSameBlock = (first, second) =>
   first?.sortKey === second?.sortKey &&
   comparer.structural(first?.content, second?.content);
 
-// Text that moves between blocks is stored in its new block before it leaves
-// the old one, so that a kill between two batches loses none.
-const orderDrafts = drafts => [
-  ...drafts.filter(({base}) => !base),
-  ...drafts.filter(({base, draft}) => base && draft),
-  ...drafts.filter(({base, draft}) => base && !draft),
-];
-
 const indexStoredBlocks = ({title, blocks}) =>
   indexById([createTitleBlock(title), ...blocks]);
 
@@ -33,6 +25,8 @@ const indexStoredBlocks = ({title, blocks}) =>
  */
 export class DraftSaver {
   dirtyIds = new Set();
+  /** The blocks edited since the latest batch began. */
+  recentIds = new Set();
   /** The error of the latest write, or null when it succeeded. */
   error = null;
   needsReload = false;
@@ -77,7 +71,10 @@ export class DraftSaver {
   }
 
   markDirty(ids) {
-    ids.forEach(id => this.dirtyIds.add(id));
+    for (const id of ids) {
+      this.dirtyIds.add(id);
+      this.recentIds.add(id);
+    }
     this.scheduleFlush(SAVE_DELAY_MS);
   }
 
@@ -118,19 +115,40 @@ export class DraftSaver {
     }
   }
 
+  /**
+   * Text that moves is stored in its new block before it leaves the old one, so
+   * a kill between two batches loses none. The last insertion of a paste leads,
+   * because it holds the text that followed the caret.
+   */
+  orderIds(idSet) {
+    const ids = [...idSet];
+    const storedIds = ids.filter(id => this.baseBlocks.has(id));
+    return [
+      ...ids.filter(id => !this.baseBlocks.has(id)).reverse(),
+      ...storedIds.filter(id => this.getDraft(id)),
+      ...storedIds.filter(id => !this.getDraft(id)),
+    ];
+  }
+
+  /** Writes in batches. An edit made meanwhile goes ahead of the remaining ones. */
   async writeDrafts() {
-    const drafts = [...this.dirtyIds].map(id => ({
+    let queuedIds = this.orderIds(this.dirtyIds);
+    while (queuedIds.length > 0) {
+      this.recentIds.clear();
+      await this.writeBatch(new Set(queuedIds.splice(0, WRITE_BATCH_SIZE)));
+      if (queuedIds.length > 0) {
+        queuedIds = this.orderIds(this.recentIds).concat(queuedIds);
+      }
+    }
+  }
+
+  async writeBatch(ids) {
+    const dirtyIds = [...ids].filter(id => this.dirtyIds.has(id));
+    const drafts = dirtyIds.map(id => ({
       id,
       base: this.baseBlocks.get(id) ?? null,
       draft: this.getDraft(id),
     }));
-    const batches = splitIntoBatches(orderDrafts(drafts), WRITE_BATCH_SIZE);
-    for (const batch of batches) {
-      await this.writeBatch(batch);
-    }
-  }
-
-  async writeBatch(drafts) {
     const changed = drafts.filter(({base, draft}) => !isSameBlock(base, draft));
     const baseTitle = this.baseBlocks.get(TITLE_ID);
     const title = changed.find(({id}) => id === TITLE_ID)?.draft ?? baseTitle;

@@ -60,7 +60,7 @@ export const CompletedItemsSheet = observer(function CompletedItemsSheet({
             }
             numberOfLines={3}
             style={styles.row}
-            trailing={
+            value={
               <Button
                 variant="plain"
                 label={t('editor.completed.restore')}
