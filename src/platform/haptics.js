@@ -1,5 +1,6 @@
 import {impactAsync, ImpactFeedbackStyle} from 'expo-haptics';
 
 export const haptics = {
-  playLightImpact: () => impactAsync(ImpactFeedbackStyle.Light),
+  /** Never rejects: the feedback is optional, and no caller awaits it. */
+  playLightImpact: () => impactAsync(ImpactFeedbackStyle.Light).catch(() => {}),
 };

@@ -29,7 +29,7 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
-  impactAsync: jest.fn(),
+  impactAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
@@ -89,6 +89,11 @@ test('the clipboard receives text', () => {
 test('the haptic is a light impact', () => {
   haptics.playLightImpact();
   expect(impactAsync).toHaveBeenCalledWith('light');
+});
+
+test('a failed haptic does not reject, since no caller awaits it', async () => {
+  impactAsync.mockRejectedValueOnce(new Error('No vibrator'));
+  await expect(haptics.playLightImpact()).resolves.toBeUndefined();
 });
 
 test.each([
