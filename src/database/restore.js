@@ -108,8 +108,9 @@ async function retargetLinks(transaction, replacementIds, restoredIds) {
 }
 
 /**
- * Merges remapped bundles, outside the free limit. Returns the number of
- * documents by outcome: {addedCount, updatedCount, keptCount}.
+ * Merges remapped bundles, outside the free limit. Returns `counts`, the number
+ * of documents by outcome ({addedCount, updatedCount, keptCount}), and
+ * `replacements`, a {before, after} for each stored block that it overwrote.
  */
 export async function restoreBundles(
   transaction,
@@ -168,5 +169,8 @@ export async function restoreBundles(
 
   const counts = {addedCount: 0, updatedCount: 0, keptCount: 0};
   merges.forEach(({outcome}) => (counts[outcome] += 1));
-  return counts;
+  const replacements = blocks
+    .filter(block => storedBlocks.has(block.id))
+    .map(block => ({before: storedBlocks.get(block.id), after: block}));
+  return {counts, replacements};
 }

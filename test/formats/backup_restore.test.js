@@ -130,6 +130,21 @@ describe('merging', () => {
     expect(await readTexts(id)).toEqual(['one, there', 'two, here']);
   });
 
+  test('an older edit to the same block stays as a conflict copy', async () => {
+    const {id} = await addDocument(library, {blocks: ['Pack tent']});
+    const otherDevice = await cloneLibrary();
+    await replaceText(id, 0, 'Pack tent, map');
+    otherDevice.clock.time += DAY_MS;
+    await replaceText(id, 0, 'Pack tent, stove', otherDevice);
+
+    await restoreTestBackup(library, await createTestBackup(otherDevice));
+    const [original, copy] = (await readDocument(id)).blocks;
+    expect([original.content, copy.content]).toEqual([
+      {text: 'Pack tent, stove'},
+      {text: 'Pack tent, map', conflictOf: original.id},
+    ]);
+  });
+
   test('a time after the backup was made does not outrank a later edit', async () => {
     const {id} = await addDocument(library, {
       title: 'Ferns',

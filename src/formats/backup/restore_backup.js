@@ -5,6 +5,7 @@ import {
   restoreManualLinks,
 } from '../../database/restore';
 import {findReplacementIds, remapBundle} from '../../database/restored_ids';
+import {saveConflictCopy} from '../../sync/conflict_copies';
 import {
   getAttachmentDirectory,
   getAttachmentLocalPath,
@@ -40,6 +41,21 @@ async function restoreFiles(
   return missingCount;
 }
 
+// A backup has no common base with the library, so replaced text may be an edit
+// that the backup never saw. It stays unless the newer text contains it.
+async function keepReplacedText(transaction, replacements) {
+  for (const {before, after} of replacements) {
+    if (!(after.content.text ?? '').includes(before.content.text ?? '')) {
+      await saveConflictCopy(transaction, {
+        originalId: after.id,
+        documentId: after.documentId,
+        sortKey: after.sortKey,
+        losingBody: before,
+      });
+    }
+  }
+}
+
 async function restoreDocumentPage(
   {database, services},
   {directory, manifest},
@@ -62,14 +78,14 @@ async function restoreDocumentPage(
     listAttachments(archivedBundles),
     listAttachments(bundles),
   );
-  const counts = await database.write(
-    transaction =>
-      restoreBundles(transaction, bundles, {
-        replacementIds,
-        backupCreatedAt: manifest.createdAt,
-      }),
-    WRITE_OPTIONS,
-  );
+  const counts = await database.write(async transaction => {
+    const result = await restoreBundles(transaction, bundles, {
+      replacementIds,
+      backupCreatedAt: manifest.createdAt,
+    });
+    await keepReplacedText(transaction, result.replacements);
+    return result.counts;
+  }, WRITE_OPTIONS);
   return {...counts, missingAttachmentCount};
 }
 
