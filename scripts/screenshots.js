@@ -5,12 +5,14 @@ const {parseArgs} = require('node:util');
 const {VARIANTS} = require('./screenshots/variants');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots');
+// The `scenes` of a group share one `install`, unless it is `isPerScene`.
 const SCENE_GROUPS = [
   ...require('./screenshots/scenes/first_launch'),
   ...require('./screenshots/scenes/library'),
   ...require('./screenshots/scenes/editor'),
   ...require('./screenshots/scenes/calendar'),
   ...require('./screenshots/scenes/settings'),
+  ...require('./screenshots/scenes/edge_cases'),
 ];
 
 const {values: flags} = parseArgs({
@@ -68,11 +70,10 @@ async function captureScene(driver, variant, [name, openScene]) {
 async function captureVariant(preview, variant) {
   const driver = await createDriver(preview, variant);
   for (const group of SCENE_GROUPS) {
-    const scenes = selectScenes(group, variant);
-    if (scenes.length > 0) {
-      await driver.reinstall(group.install);
-    }
-    for (const scene of scenes) {
+    for (const [index, scene] of selectScenes(group, variant).entries()) {
+      if (index === 0 || group.install.isPerScene) {
+        await driver.reinstall(group.install);
+      }
       await captureScene(driver, variant, scene).catch(error => {
         printLine(`${variant.name}/${scene[0]} failed: ${error.message}`);
         process.exitCode = 1;

@@ -9,9 +9,9 @@ const SETTLE_INTERVAL_MS = 300;
 const MAX_CAPTURE_COUNT = 8;
 
 /** Runs in the page, on an empty install. Resolves with the sample documents' ids by title. */
-async function populateInstall({language, name, hasSamples, isSubscribed}) {
+async function populateInstall({name, hasSamples, isSubscribed}) {
   const {store, services, loadSampleLibrary} = window.ribbonleaf;
-  await store.settings.setLanguage(language === 'en' ? null : language);
+
   services.billing.setEntitlement(isSubscribed ? 'active' : 'inactive');
   const sampleIds = hasSamples ? await loadSampleLibrary() : {};
   if (name) {
@@ -34,7 +34,9 @@ async function saveSettledScreenshot(page, filePath) {
   let picture = Buffer.alloc(0);
   for (let count = 0; count < MAX_CAPTURE_COUNT; count += 1) {
     const previousPicture = picture;
-    await page.evaluate(() => window.ribbonleaf.database.read(() => null));
+    await page.evaluate(() =>
+      window.ribbonleaf?.database.read(() => null).catch(() => null),
+    );
     await page.waitForTimeout(SETTLE_INTERVAL_MS);
     picture = await page.screenshot();
     if (picture.equals(previousPicture)) {
@@ -47,7 +49,8 @@ async function saveSettledScreenshot(page, filePath) {
 
 /** Extends `preview` with what a scene needs, for one of VARIANTS. */
 async function createDriver(preview, variant) {
-  const {width, height, insets, language, fontScale} = variant;
+  const {width, height, insets, locale, fontScale} = variant;
+  const {language} = new Intl.Locale(locale);
   const {page} = preview;
   const {origin} = new URL(page.url());
   const strings = require(`../../src/i18n/locales/${language}.json`);
@@ -60,6 +63,10 @@ async function createDriver(preview, variant) {
 
   await page.setViewportSize({width, height});
   await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+  await session.send('Emulation.setUserAgentOverride', {
+    userAgent: await page.evaluate(() => navigator.userAgent),
+    acceptLanguage: locale,
+  });
   if (fontScale !== 1) {
     await overrideFontScale(page, fontScale);
   }
@@ -100,7 +107,7 @@ async function createDriver(preview, variant) {
       await chooser.setFiles({name, buffer, mimeType: 'application/zip'});
     },
 
-    async reinstall({isOnboarded = true, ...options}) {
+    async reinstall({isOnboarded = true, prepare, ...options}) {
       await page.goto('about:blank');
       await session.send('Storage.clearDataForOrigin', {
         origin,
@@ -110,11 +117,8 @@ async function createDriver(preview, variant) {
       await preview.load();
 
       const name = isOnboarded && PROFILE_NAME;
-      sampleIds = await page.evaluate(populateInstall, {
-        ...options,
-        language,
-        name,
-      });
+      sampleIds = await page.evaluate(populateInstall, {...options, name});
+      await prepare?.(page);
       if (isOnboarded) {
         await page.waitForFunction(() =>
           window.ribbonleaf.navigation.isReady(),
@@ -135,7 +139,10 @@ async function createDriver(preview, variant) {
       await page.evaluate(resetNavigation);
     },
 
-    detach: () => page.unrouteAll(),
+    async detach() {
+      await page.unrouteAll();
+      await session.detach();
+    },
   };
 }
 

@@ -95,7 +95,6 @@ export const MAX_TEXT_WIDTH = 680;
 export const MAX_FONT_SCALE = 2;
 // As with the system's large titles, so that a long word still fits a phone.
 export const MAX_SCREEN_TITLE_SCALE = 1.4;
-export const HEADER_HEIGHT = {compact: 52, wide: 72};
 export const SIDEBAR = {minWindowWidth: 768, width: 280};
 
 /** The centered, padded column that holds a screen's content. */

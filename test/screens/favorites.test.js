@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {navigationRef} from '../../src/components/layout/navigation_ref';
+import {chooseRowAction} from '../support/library_app';
 import {
   advanceTime,
   navigateTo,
@@ -21,6 +22,12 @@ const getCardLabels = () =>
 test('has no Favorites section without favorites', async () => {
   await renderApp({documents: [{title: 'Garden'}]});
   expect(screen.queryByText('Favorites')).toBeNull();
+});
+
+test('adds a favorite from the menu of a recent document', async () => {
+  await renderApp({documents: [{title: 'Garden'}]});
+  await chooseRowAction('Garden', 'Add to favorites');
+  expect(getCardLabels()).toEqual(['Garden, Today']);
 });
 
 test('opens a favorite', async () => {

@@ -1,5 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {chooseRowAction} from '../support/library_app';
 import {
+  advanceTime,
   openTab,
   pressButton,
   pressControl,
@@ -19,10 +21,7 @@ async function addLink(url) {
   await pressButton('Add');
 }
 
-async function deleteLink(title) {
-  fireEvent(screen.getByRole('menu', {name: title}), 'longPress');
-  await pressControl('menuitem', 'Delete');
-}
+const deleteLink = title => chooseRowAction(title, 'Delete');
 
 test('shows the empty state without links', async () => {
   await openLinks();
@@ -92,4 +91,16 @@ test('filters the list by address', async () => {
   await screen.findByText('https://example.net');
   await pressControl('tab', 'All');
   expect(screen.queryByText('https://example.org')).not.toBeOnTheScreen();
+});
+
+test('undoes placing a link on a day', async () => {
+  const {store} = await openLinks();
+  await addLink('example.net');
+  await chooseRowAction('example.net', 'See on a day');
+  await pressButton('Tomorrow');
+  await advanceTime();
+  await pressButton('Undo');
+  expect(
+    await act(() => store.links.listLinks({limit: 1, offset: 0, filter: ''})),
+  ).toMatchObject([{dayDate: null}]);
 });

@@ -51,10 +51,13 @@ const scenes = {
   },
 };
 
-// A failure outlasts its scene, so each has an install of its own.
+const failureScenes = {
+  calendar_expired: createFailureScene('Google token expired', 'day'),
+  calendar_offline: createFailureScene('Offline', 'month'),
+  calendar_denied: createFailureScene('Permission denied', 'year'),
+};
+
 module.exports = [
-  scenes,
-  {calendar_expired: createFailureScene('Google token expired', 'day')},
-  {calendar_offline: createFailureScene('Offline', 'month')},
-  {calendar_denied: createFailureScene('Permission denied', 'year')},
-].map(groupScenes => ({install: {hasSamples: true}, scenes: groupScenes}));
+  {install: {hasSamples: true}, scenes},
+  {install: {hasSamples: true, isPerScene: true}, scenes: failureScenes},
+];

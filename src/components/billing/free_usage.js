@@ -14,8 +14,8 @@ export function FreeUsage({isPurchasePending}) {
   const navigation = useNavigation();
   const styles = useStyles();
   const usage = useDocumentUsage();
-  const used = usage?.documentCount ?? 0;
-  const isOverLimit = used > FREE_DOCUMENT_LIMIT;
+  const usedCount = usage?.documentCount ?? 0;
+  const isOverLimit = usedCount > FREE_DOCUMENT_LIMIT;
   return (
     <Touchable
       onPress={() => navigation.navigate('Paywall')}
@@ -24,14 +24,17 @@ export function FreeUsage({isPurchasePending}) {
       <View style={styles.labels}>
         <Text variant="rowLabel">
           {usage &&
-            t('billing.settings.usage', {used, limit: FREE_DOCUMENT_LIMIT})}
+            t('billing.settings.usage', {
+              used: usedCount,
+              limit: FREE_DOCUMENT_LIMIT,
+            })}
         </Text>
         <Text variant="rowTitle" color="accent">
           {t('billing.settings.seePlans')}
         </Text>
       </View>
       <View aria-hidden>
-        <ProgressBar fraction={used / FREE_DOCUMENT_LIMIT} />
+        <ProgressBar fraction={usedCount / FREE_DOCUMENT_LIMIT} />
       </View>
       {(isPurchasePending || isOverLimit) && (
         <Text variant="secondary" color="textSecondary">

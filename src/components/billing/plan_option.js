@@ -12,7 +12,8 @@ export function PlanOption({plan, isSelected, isCurrent, onPress}) {
     <Row
       role="radio"
       aria-checked={isSelected}
-      disabled={isCurrent}
+      accessible
+      aria-disabled={isCurrent}
       leading={<SelectionMark isSelected={isSelected} />}
       title={t(`billing.plans.${plan.id}.name`)}
       subtitle={
@@ -21,8 +22,12 @@ export function PlanOption({plan, isSelected, isCurrent, onPress}) {
           : t(`billing.plans.${plan.id}.period`)
       }
       value={<Text variant="heading2">{plan.price}</Text>}
-      onPress={onPress}
-      style={[styles.option, isSelected && styles.selectedOption]}
+      onPress={isCurrent ? undefined : onPress}
+      style={[
+        styles.option,
+        isSelected && styles.selectedOption,
+        isCurrent && styles.currentOption,
+      ]}
     />
   );
 }
@@ -35,6 +40,7 @@ const useStyles = createStyles(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  currentOption: {backgroundColor: colors.surfaceMuted},
   selectedOption: {
     borderColor: colors.accent,
     boxShadow: `0 0 0 1px ${colors.accent}`,

@@ -16,5 +16,5 @@ export function usePlans() {
     }
   }, [billing, result]);
 
-  return {...result, retry: () => setResult(null)};
+  return {...result, reloadPlans: () => setResult(null)};
 }

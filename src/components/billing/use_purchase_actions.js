@@ -63,7 +63,7 @@ export function usePurchaseActions() {
   return {
     notice: notice ?? (billing.isPurchasePending ? 'pending' : null),
     hasPurchased,
-    purchase: plan => runOperation(() => purchasePlan(plan)),
-    restore: () => runOperation(restorePurchases, {isCancelSilent: true}),
+    startPurchase: plan => runOperation(() => purchasePlan(plan)),
+    startRestore: () => runOperation(restorePurchases, {isCancelSilent: true}),
   };
 }

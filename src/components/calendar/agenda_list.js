@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {formatDate} from '../../i18n/formatting';
+import {capitalizeText} from '../../utils/capitalization';
 import {CardList} from '../controls/card_list';
 import {QueryPlaceholder} from '../controls/query_placeholder';
 import {SectionHeader} from '../controls/section_header';
@@ -24,7 +25,7 @@ export function AgendaList({day, today, isCompact, dayActions, children}) {
         <>
           {children}
           <SectionHeader
-            title={formatDate(day, 'weekdayMonthDay')}
+            title={capitalizeText(formatDate(day, 'weekdayMonthDay'))}
             action={{
               label: t('calendar.addDocument'),
               onPress: dayActions.addDocument,

@@ -1,6 +1,6 @@
 import {listMonthWeeks, listWeekDays} from '../../utils/calendar_periods';
 import {createStyles} from '../hooks/use_theme';
-import {useWideLayout} from '../hooks/use_wide_layout';
+import {useTabletLayout} from '../hooks/use_wide_layout';
 import {DayCell} from './day_cell';
 import {MAX_TITLE_COUNT} from './day_titles';
 import {useDaySummaries} from './use_day_summaries';
@@ -9,9 +9,9 @@ import {WeekGrid} from './week_grid';
 /** The month of `selectedDay`, or its week when `unit` is 'day'. */
 export function DayGrid({unit, range, selectedDay, today, onSelectDay}) {
   const styles = useStyles();
-  const isWide = useWideLayout();
+  const isTablet = useTabletLayout();
   const isMonth = unit === 'month';
-  const showsTitles = isWide && isMonth;
+  const showsTitles = isTablet && isMonth;
   const summaries = useDaySummaries(
     range,
     today,
@@ -22,7 +22,7 @@ export function DayGrid({unit, range, selectedDay, today, onSelectDay}) {
       weeks={
         isMonth ? listMonthWeeks(selectedDay) : [listWeekDays(selectedDay)]
       }
-      weekdayStyle={isWide ? 'weekdayShort' : 'weekdayNarrow'}
+      weekdayStyle={isTablet ? 'weekdayShort' : 'weekdayNarrow'}
       rowStyle={showsTitles && styles.ruledRow}
       renderDay={day => (
         <DayCell

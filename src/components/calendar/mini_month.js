@@ -7,6 +7,7 @@ import {
   isSameMonth,
   listMonthWeeks,
 } from '../../utils/calendar_periods';
+import {capitalizeText} from '../../utils/capitalization';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
 import {createStyles} from '../hooks/use_theme';
@@ -62,7 +63,7 @@ export function MiniMonth({month, today, summaries, fontSize, onPress, style}) {
         variant="rowTitle"
         color={isSameMonth(month, today) ? 'accent' : 'text'}
         style={styles.name}>
-        {formatDate(month, 'monthShort')}
+        {capitalizeText(formatDate(month, 'monthShort'))}
       </Text>
       {weeks.map((week, index) => (
         <View key={index} aria-hidden style={styles.week}>

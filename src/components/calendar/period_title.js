@@ -1,22 +1,24 @@
 import {formatDate} from '../../i18n/formatting';
+import {capitalizeText} from '../../utils/capitalization';
 import {Text} from '../controls/text';
 
-/** The year, or the month with its year dimmed, in the order of the language. */
+/** The year, or the month with the rest of its date dimmed, in the order of the language. */
 export function PeriodTitle({day, unit}) {
-  const year = formatDate(day, 'year');
   if (unit === 'year') {
-    return year;
+    return formatDate(day, 'year');
   }
-  return formatDate(day, 'monthYear')
-    .split(year)
-    .map((text, index) => (
-      <Text key={index} variant="screenTitle">
-        {index > 0 && (
-          <Text variant="screenTitle" color="textSecondary">
-            {year}
-          </Text>
-        )}
-        {text}
-      </Text>
-    ));
+  const title = capitalizeText(formatDate(day, 'monthYear'));
+  const month = formatDate(day, 'month').toLowerCase();
+  const start = title.toLowerCase().indexOf(month);
+  if (start === -1) {
+    return title;
+  }
+  const end = start + month.length;
+  return (
+    <Text variant="screenTitle" color="textSecondary">
+      {title.slice(0, start)}
+      <Text variant="screenTitle">{title.slice(start, end)}</Text>
+      {title.slice(end)}
+    </Text>
+  );
 }

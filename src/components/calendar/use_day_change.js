@@ -23,7 +23,7 @@ export function useDayChange() {
           : t('calendar.entry.removed'),
         action: {
           label: t('common.undo'),
-          onPress: () => runAction(() => target.setDay(previousDay)),
+          onPress: () => target.setDay(previousDay),
         },
       });
     });

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useDayChange} from '../calendar/use_day_change';
 import {useOpenUrl} from '../hooks/use_open_url';
 import {useSafeAction} from '../hooks/use_safe_action';
 import {useServices} from '../hooks/use_services';
 import {useStore} from '../hooks/use_store';
-import {showSheet} from '../sheets/show_sheet';
 
 /** Returns what a writer can do with a link entry, and `menuActions` that list it. */
 export function useLinkActions(link) {
@@ -12,6 +12,7 @@ export function useLinkActions(link) {
   const navigation = useNavigation();
   const {links, toast} = useStore();
   const {clipboard, haptics} = useServices();
+  const {chooseDay} = useDayChange();
   const openUrl = useOpenUrl();
   const runAction = useSafeAction();
 
@@ -32,12 +33,13 @@ export function useLinkActions(link) {
     toast.show({message: t('links.copied')});
   }
 
-  async function chooseDay() {
-    const result = await showSheet('dayPicker', {day: link.dayDate});
-    if (result) {
-      await links.setDay(link, result.day);
-    }
-  }
+  const dayTarget = {
+    day: link.dayDate,
+    async setDay(day) {
+      await links.setDay(link, day);
+      return link.dayDate;
+    },
+  };
 
   async function deleteLink() {
     const record = await links.deleteLink(link);
@@ -62,7 +64,7 @@ export function useLinkActions(link) {
       id: 'day',
       title: t('links.chooseDay'),
       icon: 'calendar',
-      onPress: () => runAction(chooseDay),
+      onPress: () => chooseDay(dayTarget),
     },
     link.documentId
       ? {

@@ -1,4 +1,3 @@
-import {formatNumber} from '../../i18n/formatting';
 import {Card} from './card';
 import {Row} from './row';
 
@@ -14,7 +13,7 @@ export function CountCard({rows}) {
             aria-label={`${title}, ${count}`}
             icon={icon}
             title={title}
-            value={formatNumber(count)}
+            count={count}
           />
         ))}
       </Card>

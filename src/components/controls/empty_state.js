@@ -4,8 +4,9 @@ import {PagesIllustration} from '../illustrations/pages_illustration';
 import {Button} from './button';
 import {Text} from './text';
 
-// On a shorter window, the illustration would push the action out of view.
-const MIN_ILLUSTRATED_HEIGHT = 540;
+// On a shorter window the illustration shrinks, then goes, to keep the action in view.
+const MIN_FULL_SIZE_HEIGHT = 660;
+const MIN_ILLUSTRATED_HEIGHT = 500;
 const TEXT_WIDTH = 290;
 
 /**
@@ -14,10 +15,13 @@ const TEXT_WIDTH = 290;
  */
 export function EmptyState({icon, title, message, action, children, style}) {
   const hasIllustration = useFitsHeight(MIN_ILLUSTRATED_HEIGHT);
+  const isFullSize = useFitsHeight(MIN_FULL_SIZE_HEIGHT);
   const textStyle = {maxWidth: TEXT_WIDTH * useFontScale()};
   return (
-    <View style={[styles.container, style]}>
-      {hasIllustration && <PagesIllustration icon={icon} />}
+    <View style={[styles.container, !isFullSize && styles.compact, style]}>
+      {hasIllustration && (
+        <PagesIllustration icon={icon} scale={isFullSize ? 1 : 0.6} />
+      )}
       <Text variant="heading1" role="heading" style={[styles.title, textStyle]}>
         {title}
       </Text>
@@ -44,6 +48,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 32,
   },
+  compact: {paddingVertical: 16},
   title: {marginTop: 14, textAlign: 'center'},
   message: {textAlign: 'center'},
   action: {minWidth: 220, maxWidth: '100%', marginTop: 14},

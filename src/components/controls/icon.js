@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {useTheme} from '../hooks/use_theme';
 import {ICONS} from './icon_set';
 
@@ -19,6 +20,9 @@ export function Icon({
       fill={isFilled ? stroke : 'none'}
       strokeWidth={strokeWidth}
       aria-hidden
+      style={styles.icon}
     />
   );
 }
+
+const styles = StyleSheet.create({icon: {flexShrink: 0}});

@@ -1,5 +1,6 @@
 import {isValidElement} from 'react';
 import {View} from 'react-native';
+import {formatNumber} from '../../i18n/formatting';
 import {useLargeText} from '../hooks/use_text_size';
 import {createStyles} from '../hooks/use_theme';
 import {Icon} from './icon';
@@ -7,7 +8,7 @@ import {Text} from './text';
 import {Touchable} from './touchable';
 
 /**
- * A list or settings row: [icon or leading] title/subtitle [value] [trailing] [chevron].
+ * A list or settings row: [icon or leading] title/subtitle [value] [count] [trailing] [chevron].
  * It is a button when it has `onPress`; a control in `trailing` then needs a row
  * without one, since screen readers cannot reach a button inside a button.
  * `value` is a text, or an element that wraps beneath the title when it must.
@@ -16,6 +17,7 @@ export function Row({
   title,
   subtitle,
   value,
+  count,
   icon,
   iconColor = 'accent',
   titleColor = 'text',
@@ -66,6 +68,11 @@ export function Row({
               </Text>
             )}
       </View>
+      {Number.isFinite(count) && (
+        <Text variant="secondary" color="textSecondary">
+          {formatNumber(count)}
+        </Text>
+      )}
       {trailing}
       {hasChevron && (
         <Icon name="chevron-right" size={17} color="textSecondary" />

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/use_announcement';
 import {useFitsHeight} from '../hooks/use_text_size';
 import {PagesIllustration} from '../illustrations/pages_illustration';
 import {Text} from './text';
@@ -8,6 +9,7 @@ const MIN_ILLUSTRATED_HEIGHT = 640;
 
 /** The illustration, title and optional sentence at the top of a step of import or backup. */
 export function StepHeading({icon, title, message}) {
+  useAnnouncement(title);
   const hasIllustration = useFitsHeight(MIN_ILLUSTRATED_HEIGHT);
   return (
     <View style={styles.container}>

@@ -1,14 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {
-  CONTENT_COLUMN,
-  HEADER_HEIGHT,
-  SCREEN_PADDING,
-} from '../../theme/tokens';
+import {CONTENT_COLUMN, SCREEN_PADDING} from '../../theme/tokens';
 import {IconButton} from '../controls/icon_button';
 import {Text} from '../controls/text';
 import {useWideLayout} from '../hooks/use_wide_layout';
+import {useHeaderHeight} from './use_header_height';
 
 /**
  * The bar of a pushed screen: Back, an optional title, and `children` as its
@@ -24,14 +21,10 @@ export function ScreenHeader({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isWide = useWideLayout();
+  const minHeight = useHeaderHeight();
   const isLarge = isWide && isInColumn;
   return (
-    <View
-      style={[
-        styles.bar,
-        isWide && styles.wideBar,
-        isLarge && styles.columnBar,
-      ]}>
+    <View style={[styles.bar, {minHeight}, isLarge && styles.columnBar]}>
       {!(isWide && isInSidebar) && (
         <IconButton
           icon="chevron-left"
@@ -58,13 +51,12 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: HEADER_HEIGHT.compact,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: 4,
     paddingRight: 9,
   },
-  wideBar: {minHeight: HEADER_HEIGHT.wide},
+
   columnBar: {...CONTENT_COLUMN, paddingLeft: SCREEN_PADDING},
   columnBackButton: {marginLeft: -16},
   title: {flex: 1},

@@ -1,16 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {
-  CONTENT_COLUMN,
-  HEADER_HEIGHT,
-  MIN_TOUCH_TARGET,
-} from '../../theme/tokens';
+import {CONTENT_COLUMN, MIN_TOUCH_TARGET} from '../../theme/tokens';
 import {Avatar} from '../controls/avatar';
 import {ICON_TARGET_STYLE} from '../controls/icon_button';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
 import {useWideLayout} from '../hooks/use_wide_layout';
+import {useHeaderHeight} from './use_header_height';
+
+const UNTITLED_BAR_HEIGHT = 16;
 
 /**
  * The top of a tab: the avatar, `actions`, the large `title` with an optional
@@ -21,6 +20,8 @@ export function TabHeader({title, accessory, actions, children}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isWide = useWideLayout();
+  const headerHeight = useHeaderHeight();
+  const minHeight = isWide && !title ? UNTITLED_BAR_HEIGHT : headerHeight;
   const titleRow = Boolean(title) && (
     <View style={[styles.titleRow, isWide && styles.wideTitleRow]}>
       <Text
@@ -35,7 +36,7 @@ export function TabHeader({title, accessory, actions, children}) {
   );
   return (
     <View style={styles.header}>
-      <View style={isWide ? styles.wideBar : styles.bar}>
+      <View style={[styles.bar, {minHeight}]}>
         {isWide ? (
           titleRow
         ) : (
@@ -63,8 +64,7 @@ const BAR = {
 
 const styles = StyleSheet.create({
   header: CONTENT_COLUMN,
-  bar: {...BAR, minHeight: HEADER_HEIGHT.compact},
-  wideBar: {...BAR, minHeight: 16},
+  bar: BAR,
   avatar: {...ICON_TARGET_STYLE, marginLeft: -5},
   actions: {
     flexShrink: 1,
@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     marginRight: -11,
   },
   titleRow: {...BAR, minHeight: MIN_TOUCH_TARGET},
-  wideTitleRow: {flex: 1, minHeight: HEADER_HEIGHT.wide},
+  wideTitleRow: {flex: 1},
   title: {flex: 1},
 });

@@ -11,12 +11,15 @@ const HEIGHT = 132;
 const PAPER = PALETTES.light;
 
 /** Three pages with a ribbon. `icon` replaces the lines of the front page. */
-export function PagesIllustration({icon}) {
+export function PagesIllustration({icon, scale = 1}) {
   const {colors} = useTheme();
   const [, , rightTint, leftTint] = colors.cardTints;
   return (
     <View aria-hidden>
-      <Svg width={WIDTH} height={HEIGHT}>
+      <Svg
+        width={WIDTH * scale}
+        height={HEIGHT * scale}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Rect
           x={12}
           y={16}
@@ -55,10 +58,10 @@ export function PagesIllustration({icon}) {
         )}
       </Svg>
       {icon && (
-        <View style={styles.icon}>
+        <View style={[styles.icon, {left: 64 * scale, top: 50 * scale}]}>
           <Icon
             name={icon}
-            size={38}
+            size={38 * scale}
             color={PAPER.textSecondary}
             strokeWidth={1.7}
           />
@@ -68,6 +71,4 @@ export function PagesIllustration({icon}) {
   );
 }
 
-const styles = StyleSheet.create({
-  icon: {position: 'absolute', left: 64, top: 50},
-});
+const styles = StyleSheet.create({icon: {position: 'absolute'}});

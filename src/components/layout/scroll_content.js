@@ -10,6 +10,7 @@ export function ScrollContent({children, bottomPadding = 24, style}) {
     <KeyboardAwareScrollView
       bottomOffset={48}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       contentContainerStyle={[styles.content, {paddingBottom}, style]}>
       {children}
     </KeyboardAwareScrollView>

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatNumber} from '../../i18n/formatting';
 import {MIN_TOUCH_TARGET} from '../../theme/tokens';
 import {Icon} from '../controls/icon';
 import {IconButton} from '../controls/icon_button';
@@ -25,7 +24,7 @@ export function FolderRow({
       <Row
         icon="folder"
         title={name}
-        value={documentCount > 0 && formatNumber(documentCount)}
+        count={documentCount || undefined}
         aria-label={
           documentCount > 0
             ? `${name}, ${t('library.documentCount', {count: documentCount})}`

@@ -67,7 +67,8 @@ const useStyles = createStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     maxWidth: 200,
     minHeight: 52,
     flexDirection: 'row',
@@ -76,7 +77,7 @@ const useStyles = createStyles(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: 7,
-    paddingVertical: 4,
+    padding: 4,
   },
   label: {textAlign: 'center'},
 }));

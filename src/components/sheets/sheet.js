@@ -8,7 +8,7 @@ import {IconButton} from '../controls/icon_button';
 import {Text} from '../controls/text';
 import {ToastHost} from '../controls/toast_host';
 import {useKeyCommand, useKeyCommandBarrier} from '../hooks/use_key_command';
-import {createStyles} from '../hooks/use_theme';
+import {createStyles, useTheme} from '../hooks/use_theme';
 
 /** Returns `closeSheet(result?)`. An object passed as `result` resolves showSheet. */
 export function useCloseSheet() {
@@ -17,19 +17,21 @@ export function useCloseSheet() {
 }
 
 /**
- * The frame of every sheet: a handle, a title and Close. `header` stays above
- * the scrolling `children`. Pass `isScrollable={false}` to bring your own list.
+ * The frame of every sheet: a handle, a title and Close. `header` and `footer`
+ * stay around the scrolling `children`. Pass `isScrollable={false}` to bring your own list.
  * `onRequestClose()` may return false to keep the sheet open. Other props reach ActionSheet.
  */
 export function Sheet({
   title,
   header,
+  footer,
   isScrollable = true,
   onRequestClose,
   children,
   ...props
 }) {
   const {t} = useTranslation();
+  const {scheme} = useTheme();
   const styles = useStyles();
   const closeSheet = useCloseSheet();
   const isMotionReduced = useReducedMotion();
@@ -54,7 +56,7 @@ export function Sheet({
     <ActionSheet
       gestureEnabled
       animated={!isMotionReduced}
-      defaultOverlayOpacity={0.4}
+      defaultOverlayOpacity={scheme === 'dark' ? 0.65 : 0.4}
       containerStyle={styles.container}
       indicatorStyle={styles.handle}
       backdropProps={{accessible: false, focusable: false, 'aria-hidden': true}}
@@ -87,6 +89,7 @@ export function Sheet({
       ) : (
         children
       )}
+      {footer && <View style={styles.footer}>{footer}</View>}
     </ActionSheet>
   );
 }
@@ -94,6 +97,7 @@ export function Sheet({
 const useStyles = createStyles(({colors}) => ({
   container: {
     maxWidth: 560,
+    boxShadow: `0 0 0 1px ${colors.border}`,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,
@@ -114,6 +118,7 @@ const useStyles = createStyles(({colors}) => ({
   },
   title: {flex: 1},
   header: {paddingHorizontal: SCREEN_PADDING, paddingBottom: 12},
+  footer: {paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 12},
   content: {
     gap: 12,
     paddingHorizontal: SCREEN_PADDING,

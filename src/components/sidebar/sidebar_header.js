@@ -1,11 +1,12 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {HEADER_HEIGHT, MIN_TOUCH_TARGET} from '../../theme/tokens';
+import {MIN_TOUCH_TARGET} from '../../theme/tokens';
 import {Avatar} from '../controls/avatar';
 import {IconButton} from '../controls/icon_button';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
+import {useHeaderHeight} from '../header/use_header_height';
 import {useNewDocument} from '../hooks/use_new_document';
 import {useStore} from '../hooks/use_store';
 import {showScreen} from '../layout/navigation_ref';
@@ -17,9 +18,10 @@ export const SidebarHeader = observer(function SidebarHeader({
 }) {
   const {t} = useTranslation();
   const {settings} = useStore();
+  const minHeight = useHeaderHeight();
   const openNewDocument = useNewDocument();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, {minHeight}]}>
       <Touchable
         aria-label={t('common.settings')}
         aria-selected={isSelected}
@@ -45,7 +47,6 @@ export const SidebarHeader = observer(function SidebarHeader({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: HEADER_HEIGHT.wide,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: 20,

@@ -54,7 +54,7 @@ export function ConflictBar({block}) {
     if (undo) {
       toast.show({
         message: t(resultKey),
-        action: {label: t('common.undo'), onPress: () => runAction(undo)},
+        action: {label: t('common.undo'), onPress: undo},
       });
     }
   }

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from '../controls/icon';
 import {Text} from '../controls/text';
+import {useAnnouncement} from '../hooks/use_announcement';
 import {createStyles} from '../hooks/use_theme';
 import {STATUS_STYLES} from './status_styles';
 
@@ -9,13 +10,15 @@ export function StatusSummary({status}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {icon, color} = STATUS_STYLES[status];
+  const label = t(`sync.status.${status}.label`);
+  useAnnouncement(label);
   return (
     <View style={styles.summary} aria-live="polite">
       <View style={[styles.badge, styles[color]]}>
         <Icon name={icon} size={40} strokeWidth={1.6} color={color} />
       </View>
       <Text variant="heading1" role="heading" style={styles.text}>
-        {t(`sync.status.${status}.label`)}
+        {label}
       </Text>
       <Text
         variant="rowLabel"

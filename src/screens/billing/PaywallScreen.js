@@ -22,8 +22,9 @@ export const PaywallScreen = observer(function PaywallScreen({navigation}) {
 
   const {activeOperation, entitlement, isSubscribed} = useStore().billing;
   const usage = useDocumentUsage();
-  const {plans, errorCode, retry} = usePlans();
-  const {notice, hasPurchased, purchase, restore} = usePurchaseActions();
+  const {plans, errorCode, reloadPlans} = usePlans();
+  const {notice, hasPurchased, startPurchase, startRestore} =
+    usePurchaseActions();
   const {isOpenedForPlanChange} = usePaywallExit({usage, hasPurchased});
   const [chosenId, setChosenId] = useState(null);
 
@@ -55,7 +56,7 @@ export const PaywallScreen = observer(function PaywallScreen({navigation}) {
             <Button
               label={t('common.retry')}
               icon="refresh-cw"
-              onPress={retry}
+              onPress={reloadPlans}
             />
           ) : (
             <Button
@@ -66,7 +67,7 @@ export const PaywallScreen = observer(function PaywallScreen({navigation}) {
               }
               isBusy={activeOperation === 'purchase'}
               isDisabled={!selectedId || activeOperation === 'restore'}
-              onPress={() => purchase(selectedId)}
+              onPress={() => startPurchase(selectedId)}
             />
           )}
           <Button
@@ -74,7 +75,7 @@ export const PaywallScreen = observer(function PaywallScreen({navigation}) {
             label={t('billing.restore')}
             isBusy={activeOperation === 'restore'}
             isDisabled={activeOperation === 'purchase'}
-            onPress={restore}
+            onPress={startRestore}
           />
           {!isSubscribed && usage?.exampleCount > 0 && <RemoveExamplesButton />}
           <RenewalTerms />

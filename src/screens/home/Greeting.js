@@ -6,6 +6,7 @@ import {useClockValue} from '../../components/hooks/use_clock_value';
 import {useStore} from '../../components/hooks/use_store';
 import {useToday} from '../../components/hooks/use_today';
 import {formatDate} from '../../i18n/formatting';
+import {capitalizeText} from '../../utils/capitalization';
 
 // Stands in for the name, so that the sentence can be split around it.
 const NAME_MARKER = '\u0000';
@@ -29,7 +30,7 @@ export const Greeting = observer(function Greeting() {
   return (
     <View>
       <Text variant="secondary" color="textSecondary">
-        {formatDate(today, 'weekdayMonthDay')}
+        {capitalizeText(formatDate(today, 'weekdayMonthDay'))}
       </Text>
       <Text variant="screenTitle" role="heading">
         {before}

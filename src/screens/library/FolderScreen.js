@@ -48,7 +48,6 @@ export const FolderScreen = observer(function FolderScreen({
   return (
     <Screen>
       <ScreenHeader isInColumn>
-        {' '}
         {selection.isActive && <SelectionButtons content={content} />}
         {!selection.isActive && folder && (
           <>

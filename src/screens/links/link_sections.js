@@ -1,4 +1,5 @@
 import {formatDate} from '../../i18n/formatting';
+import {capitalizeText} from '../../utils/capitalization';
 import {groupItems} from '../../utils/collections';
 import {countDaysBetween, toDay} from '../../utils/dates';
 
@@ -9,7 +10,7 @@ function getSectionTitle(link, today, t) {
   }
   return ageInDays < 7
     ? t('links.pastWeek')
-    : formatDate(link.createdAt, 'monthYear');
+    : capitalizeText(formatDate(link.createdAt, 'monthYear'));
 }
 
 /** Flattens links, newest first, into list items: {key, title} headers and {key, link, isFirst, isLast} rows. */

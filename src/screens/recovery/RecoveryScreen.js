@@ -21,7 +21,7 @@ export function RecoveryScreen({error, isLaunchFailure = false, onRetry}) {
   const {t} = useTranslation();
   const cause = getCause(error, isLaunchFailure);
   return (
-    <Screen style={styles.screen}>
+    <Screen>
       <ScrollContent>
         <EmptyState
           icon="triangle-alert"
@@ -47,6 +47,5 @@ export function RecoveryScreen({error, isLaunchFailure = false, onRetry}) {
 }
 
 const styles = StyleSheet.create({
-  screen: {paddingLeft: 0},
   detail: {maxWidth: 320, marginTop: 20, textAlign: 'center'},
 });

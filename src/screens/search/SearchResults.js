@@ -6,6 +6,7 @@ import {CardList} from '../../components/controls/card_list';
 import {EmptyState} from '../../components/controls/empty_state';
 import {QueryPlaceholder} from '../../components/controls/query_placeholder';
 import {SectionHeader} from '../../components/controls/section_header';
+import {useAnnouncement} from '../../components/hooks/use_announcement';
 import {usePagedQuery} from '../../components/hooks/use_paged_query';
 import {useStore} from '../../components/hooks/use_store';
 import {ScrollContent} from '../../components/layout/scroll_content';
@@ -23,6 +24,12 @@ export function SearchResults({query, onClear}) {
   );
   const results = usePagedQuery(loadPage, ['document', 'block', 'folder']);
   const {rows} = results;
+  const countLabel =
+    rows &&
+    t(results.hasMore ? 'search.partialResultCount' : 'search.resultCount', {
+      count: rows.length,
+    });
+  useAnnouncement(countLabel);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
@@ -57,14 +64,7 @@ export function SearchResults({query, onClear}) {
       keyExtractor={result => result.id}
       header={
         <View aria-live="polite">
-          <SectionHeader
-            title={t(
-              results.hasMore
-                ? 'search.partialResultCount'
-                : 'search.resultCount',
-              {count: rows.length},
-            )}
-          />
+          <SectionHeader title={countLabel} />
         </View>
       }
       renderRow={result => <SearchResultCell result={result} />}

@@ -11,7 +11,7 @@ import {SearchResults} from './SearchResults';
 
 export function SearchScreen({route}) {
   const {t} = useTranslation();
-  const input = useRef(null);
+  const inputRef = useRef(null);
   const [query, setQuery] = useState('');
   const isEmpty = query.trim() === '';
 
@@ -19,7 +19,7 @@ export function SearchScreen({route}) {
   useFocusEffect(
     useCallback(() => {
       if (isEmpty) {
-        input.current?.focus();
+        inputRef.current?.focus();
       }
     }, [isEmpty]),
   );
@@ -27,7 +27,7 @@ export function SearchScreen({route}) {
   // Each use of the search key command passes new params.
   useEffect(() => {
     if (route.params?.focusesField) {
-      input.current.focus();
+      inputRef.current.focus();
     }
   }, [route.params]);
 
@@ -35,7 +35,7 @@ export function SearchScreen({route}) {
     <Screen>
       <TabHeader title={t('tabs.search')}>
         <SearchField
-          ref={input}
+          ref={inputRef}
           label={t('tabs.search')}
           placeholder={t('search.placeholder')}
           value={query}

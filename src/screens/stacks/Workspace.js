@@ -1,4 +1,9 @@
+import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {useKeyCommand} from '../../components/hooks/use_key_command';
 import {useNewDocument} from '../../components/hooks/use_new_document';
 import {useWideLayout} from '../../components/hooks/use_wide_layout';
@@ -19,6 +24,14 @@ export function Workspace({children}) {
     route => route.name === name && route.options?.isFullScreen,
   );
 
+  const hasSidebar = isWide && !isFullScreen;
+  const insets = useSafeAreaInsets();
+  // The sidebar covers the left inset.
+  const screenInsets = useMemo(
+    () => (hasSidebar ? {...insets, left: 0} : insets),
+    [hasSidebar, insets],
+  );
+
   useKeyCommand(
     'search',
     () => showTab('Search', {focusesField: true}),
@@ -32,8 +45,10 @@ export function Workspace({children}) {
 
   return (
     <View style={styles.workspace}>
-      {isWide && !isFullScreen && <Sidebar />}
-      <View style={styles.screens}>{children}</View>
+      {hasSidebar && <Sidebar />}
+      <SafeAreaInsetsContext value={screenInsets}>
+        <View style={styles.screens}>{children}</View>
+      </SafeAreaInsetsContext>
     </View>
   );
 }

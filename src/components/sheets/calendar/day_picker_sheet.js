@@ -8,6 +8,7 @@ import {
   getPeriodRange,
   listMonthWeeks,
 } from '../../../utils/calendar_periods';
+import {capitalizeText} from '../../../utils/capitalization';
 import {addDays} from '../../../utils/dates';
 import {DAY_CELL_HEIGHT, DayCell} from '../../calendar/day_cell';
 import {PeriodButtons} from '../../calendar/period_buttons';
@@ -68,7 +69,7 @@ export function DayPickerSheet({day: selectedDay, title, isRequired = false}) {
               variant="heading2"
               aria-live="polite"
               style={styles.periodName}>
-              {formatDate(month, isYear ? 'year' : 'monthYear')}
+              {capitalizeText(formatDate(month, isYear ? 'year' : 'monthYear'))}
             </Text>
             <Icon
               name={isYear ? 'chevron-up' : 'chevron-down'}

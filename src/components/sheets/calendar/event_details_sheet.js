@@ -5,6 +5,7 @@ import {
   getReadableNotes,
   getWriteRestriction,
 } from '../../../utils/calendar_events';
+import {capitalizeText} from '../../../utils/capitalization';
 import {CalendarDot} from '../../calendar/calendar_dot';
 import {describeSchedule} from '../../calendar/event_text';
 import {Banner} from '../../controls/banner';
@@ -29,7 +30,10 @@ export const EventDetailsSheet = observer(function EventDetailsSheet({event}) {
         <Row
           icon="clock"
           title={describeSchedule(event, t)}
-          subtitle={isSingleDay && formatDate(event.startDay, 'fullDate')}
+          subtitle={
+            isSingleDay &&
+            capitalizeText(formatDate(event.startDay, 'fullDate'))
+          }
         />
         {event.isRecurring && (
           <Row icon="repeat" title={t('calendar.event.repeats')} />

@@ -1,5 +1,6 @@
 import {formatDate} from '../../../i18n/formatting';
 import {getPeriodRange, listMonths} from '../../../utils/calendar_periods';
+import {capitalizeText} from '../../../utils/capitalization';
 import {ChoiceGrid} from './choice_grid';
 
 /** The twelve months of the year that contains the day `month`. */
@@ -9,7 +10,7 @@ export function MonthChoices({month, onSelect}) {
       label={formatDate(month, 'year')}
       options={listMonths(getPeriodRange(month, 'year')).map(value => ({
         value,
-        label: formatDate(value, 'month'),
+        label: capitalizeText(formatDate(value, 'month')),
       }))}
       value={getPeriodRange(month, 'month').startDay}
       columnCount={2}

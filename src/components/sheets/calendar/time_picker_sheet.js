@@ -32,7 +32,14 @@ export function TimePickerSheet({title, time: initialTime}) {
     initialTime.slice(3),
   ]);
   return (
-    <Sheet title={title}>
+    <Sheet
+      title={title}
+      footer={
+        <Button
+          label={t('calendar.picker.setTime', {time: formatClockLabel(time)})}
+          onPress={() => closeSheet({time})}
+        />
+      }>
       <Text variant="label" color="textSecondary">
         {t('calendar.picker.hour')}
       </Text>
@@ -57,10 +64,6 @@ export function TimePickerSheet({title, time: initialTime}) {
         value={minute}
         columnCount={columnCount}
         onChange={value => setTime(`${hour}:${value}`)}
-      />
-      <Button
-        label={t('calendar.picker.setTime', {time: formatClockLabel(time)})}
-        onPress={() => closeSheet({time})}
       />
     </Sheet>
   );

@@ -16,6 +16,7 @@ export function ExportProgress({format, fraction, onCancel}) {
       <Card>
         <View>
           <Row
+            accessible
             aria-live="polite"
             leading={<FormatTile format={format} />}
             title={label}

@@ -5,18 +5,22 @@ import {Button} from '../../controls/button';
 import {Card} from '../../controls/card';
 import {Icon} from '../../controls/icon';
 import {Row} from '../../controls/row';
+import {useAnnouncement} from '../../hooks/use_announcement';
 import {FormatTile} from './format_tile';
 
 export function ExportedFile({format, file, onShare, onSave}) {
   const {t} = useTranslation();
+  const status = t('exporter.ready', {size: formatFileSize(file.sizeBytes)});
+  useAnnouncement(status);
   return (
     <>
       <Card>
         <Row
+          accessible
           aria-live="polite"
           leading={<FormatTile format={format} />}
           title={file.fileName}
-          subtitle={t('exporter.ready', {size: formatFileSize(file.sizeBytes)})}
+          subtitle={status}
           numberOfLines={2}
           trailing={<Icon name="circle-check" color="success" />}
         />

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatNumber} from '../../../i18n/formatting';
 import {Button} from '../../controls/button';
 import {MenuButton} from '../../controls/menu_button';
 import {QueryPlaceholder} from '../../controls/query_placeholder';
@@ -57,7 +56,7 @@ export function TagListSheet() {
       <Row
         icon="hash"
         title={tag.name}
-        value={formatNumber(tag.documentCount)}
+        count={tag.documentCount}
         aria-label={`${tag.name}, ${t('library.documentCount', {count: tag.documentCount})}`}
         numberOfLines={2}
         onPress={() => closeSheet({tagKey: tag.tagKey})}
