@@ -1,6 +1,8 @@
 /** The vertical layout of the editor's rows: measured heights, and estimates for the rest. */
 export class RowGeometry {
-  heights = new Map();
+  // A row's key can be the id of another row, so the two need separate maps.
+  heightsById = new Map();
+  heightsByKey = new Map();
   ids = [];
   offsets = null;
 
@@ -15,14 +17,15 @@ export class RowGeometry {
 
   // A row that takes over another's key keeps its view, and reports no new layout.
   setHeight(id, height) {
-    this.heights.set(id, height).set(this.getKey(id), height);
+    this.heightsById.set(id, height);
+    this.heightsByKey.set(this.getKey(id), height);
     this.offsets = null;
   }
 
   getHeight(id) {
     return (
-      this.heights.get(this.getKey(id)) ??
-      this.heights.get(id) ??
+      this.heightsByKey.get(this.getKey(id)) ??
+      this.heightsById.get(id) ??
       this.estimateHeight(id)
     );
   }

@@ -34,3 +34,11 @@ test.each([
 ])('the boundary nearest to offset %d is %d', (offset, expected) => {
   expect(createGeometry().findBoundary(offset)).toBe(expected);
 });
+
+test("a row that holds another row's id as its key keeps its own height", () => {
+  const keys = {first: 'row-1', second: 'first'};
+  const geometry = new RowGeometry({getKey: id => keys[id]});
+  geometry.setHeight('second', 36);
+  geometry.setHeight('first', 400);
+  expect(geometry.getHeight('second')).toBe(36);
+});

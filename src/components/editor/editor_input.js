@@ -1,11 +1,12 @@
 import {reaction} from 'mobx';
 import {observer} from 'mobx-react';
 import {useEffect, useLayoutEffect, useRef, useState} from 'react';
-import {PixelRatio, Platform, StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {TITLE_ID} from '../../editor/block_sequence';
 import {InputController} from '../../stores/editor/input_controller';
 import {MAX_FONT_SCALE} from '../../theme/tokens';
 import {useServices} from '../hooks/use_services';
+import {useFontScale} from '../hooks/use_text_size';
 import {useTheme} from '../hooks/use_theme';
 import {CaretKeys} from './caret_keys';
 
@@ -20,6 +21,7 @@ export const EditorInput = observer(function EditorInput({
 }) {
   const {BlockInput} = useServices().components;
   const {colors, scheme} = useTheme();
+  const fontScale = useFontScale();
   const {view} = session;
   const inputRef = useRef(null);
   const [isSingleLine, setIsSingleLine] = useState(true);
@@ -51,7 +53,6 @@ export const EditorInput = observer(function EditorInput({
   }, [isTitle, view]);
 
   function handleLayout({nativeEvent: {layout}}) {
-    const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
     setIsSingleLine(
       layout.height <
         StyleSheet.flatten(textStyle).lineHeight * fontScale * 1.5,

@@ -47,6 +47,8 @@ test('Backspace at the start joins, and puts the native caret at the seam', asyn
   await openEditor(['one', 'two']);
   const input = focusInput('two', 0);
   pressBackspace(input);
+  // Android delays the join, and then the selection.
+  await advanceTime(50);
   await advanceTime(50);
 
   expect(getInputs()).toEqual([input]);
