@@ -45,6 +45,7 @@ const VARIANTS = {
   de: {...MAIN_DEFAULTS, locale: 'de-DE'},
   ru: {...MAIN_DEFAULTS, locale: 'ru-RU'},
   ja: {...MAIN_DEFAULTS, locale: 'ja-JP'},
+  ru_320: {...MAIN_DEFAULTS, ...SMALL_PHONE, locale: 'ru-RU'},
 };
 
 module.exports = {VARIANTS};

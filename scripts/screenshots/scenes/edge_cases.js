@@ -39,7 +39,7 @@ const LONG_CONTENT_SCENES = {
   long_editor: ({navigate}) => navigate('Editor', {documentId: 'long'}),
 };
 
-const stallArchives = page =>
+const blockArchiveCalls = page =>
   page.evaluate(() => {
     const {archive} = window.ribbonleaf.services;
     archive.zip = () => new Promise(() => {});
@@ -50,12 +50,12 @@ const progress = {
   install: {hasSamples: true},
   scenes: {
     async export_progress({page, showSheet, getSampleId, pressString}) {
-      await stallArchives(page);
+      await blockArchiveCalls(page);
       await showSheet('export', {documentId: getSampleId('Groceries')});
       await pressString('exporter.zip.title');
     },
     async import_progress({page, navigate, chooseFile}) {
-      await stallArchives(page);
+      await blockArchiveCalls(page);
       await navigate('Import');
       await chooseFile(
         'Choose files',
@@ -64,13 +64,13 @@ const progress = {
       );
     },
     async backup_progress({page, navigate}) {
-      await stallArchives(page);
+      await blockArchiveCalls(page);
       await navigate('Backup', {startsBackup: true});
     },
   },
 };
 
-const breakDatabase = (page, methodName) =>
+const rejectDatabaseCalls = (page, methodName) =>
   page.evaluate(name => {
     window.ribbonleaf.database[name] = () =>
       Promise.reject(new Error('disk I/O error'));
@@ -78,13 +78,13 @@ const breakDatabase = (page, methodName) =>
 
 const FAILURE_SCENES = {
   async load_failure({page, navigate}) {
-    await breakDatabase(page, 'read');
+    await rejectDatabaseCalls(page, 'read');
     await navigate('Trash');
   },
   async editor_save_failure({page, openSample}) {
     await openSample('Editor', 'Groceries');
     await page.getByRole('textbox').nth(4).click();
-    await breakDatabase(page, 'write');
+    await rejectDatabaseCalls(page, 'write');
     await page.keyboard.type(', sliced');
     await page.getByText('Not saved yet').waitFor();
   },

@@ -17,6 +17,8 @@ export function CardSegment({isFirst, isLast, children}) {
 
 const useStyles = createStyles(({colors}) => ({
   segment: {
+    // In place of the last row's border: FlashList ignores a height change of one point.
+    paddingBottom: 1,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.border,
@@ -29,6 +31,7 @@ const useStyles = createStyles(({colors}) => ({
     borderTopRightRadius: RADIUS.card,
   },
   last: {
+    paddingBottom: 0,
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,

@@ -7,7 +7,7 @@ import {Text} from './text';
 // On a shorter window the illustration shrinks, then goes, to keep the action in view.
 const MIN_FULL_SIZE_HEIGHT = 660;
 const MIN_ILLUSTRATED_HEIGHT = 500;
-const TEXT_WIDTH = 290;
+const TEXT_WIDTH = 280;
 
 /**
  * An illustration, a sentence and an action ({label, icon?, onPress}). `icon`

@@ -38,6 +38,7 @@ export function SegmentedControl({options, value, onChange, label, style}) {
               style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
                 variant="label"
+
                 color={isSelected ? 'text' : 'textSecondary'}
                 style={[styles.label, isSelected && styles.selectedLabel]}>
                 {option.label}
@@ -65,7 +66,7 @@ const useStyles = createStyles(({colors}) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 4,
+    paddingHorizontal: 1,
     borderRadius: RADIUS.control - 2,
   },
   selectedSegment: {

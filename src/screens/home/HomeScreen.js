@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {TodaySection} from '../../components/calendar/today_section';
 import {EmptyState} from '../../components/controls/empty_state';
 import {QueryPlaceholder} from '../../components/controls/query_placeholder';
@@ -37,22 +38,26 @@ export function HomeScreen() {
   return (
     <Screen>
       <TabHeader />
-      <ScrollContent
-        bottomPadding={hasDocuments ? NEW_DOCUMENT_BUTTON_CLEARANCE : 24}>
-        <Greeting />
-        <FavoritesSection />
-        <TodaySection />
-        {!recentDocuments && <QueryPlaceholder query={recentQuery} />}
-        {recentDocuments?.length === 0 && (
-          <EmptyState
-            title={t('home.emptyTitle')}
-            message={t('home.emptyMessage')}
-            action={newDocumentAction}
-          />
-        )}
-        {hasDocuments && <RecentSection documents={recentDocuments} />}
-      </ScrollContent>
-      {hasDocuments && <NewDocumentButton {...newDocumentAction} />}
+      <View style={styles.body}>
+        <ScrollContent
+          bottomPadding={hasDocuments ? NEW_DOCUMENT_BUTTON_CLEARANCE : 24}>
+          <Greeting />
+          <FavoritesSection />
+          <TodaySection />
+          {!recentDocuments && <QueryPlaceholder query={recentQuery} />}
+          {recentDocuments?.length === 0 && (
+            <EmptyState
+              title={t('home.emptyTitle')}
+              message={t('home.emptyMessage')}
+              action={newDocumentAction}
+            />
+          )}
+          {hasDocuments && <RecentSection documents={recentDocuments} />}
+        </ScrollContent>
+        {hasDocuments && <NewDocumentButton {...newDocumentAction} />}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({body: {flex: 1}});

@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from '../../components/controls/icon';
 import {BottomInsetContext} from '../../components/hooks/use_bottom_inset';
@@ -10,6 +11,7 @@ import {FONTS} from '../../theme/tokens';
 
 const DrawnTabs = createBottomTabNavigator();
 const DRAWN_TAB_BAR_HEIGHT = 58;
+const MIN_FULL_SIZE_TAB_WIDTH = 72;
 // iOS's own tab bar floats above the screen's content.
 const NATIVE_TAB_BAR_HEIGHT = 52;
 
@@ -57,10 +59,17 @@ const buildNativeTabOptions = tab => ({
   overrideScrollViewContentInsetAdjustmentBehavior: false,
 });
 
-const buildDrawnTabOptions = tab => ({
+const buildDrawnTabOptions = (tab, tabWidth) => ({
   tabBarIcon: ({color}) => <Icon name={tab.icon} size={23} color={color} />,
   tabBarLabelPosition: 'below-icon',
-  tabBarLabelStyle: {fontFamily: FONTS.medium, fontSize: 11, lineHeight: 15},
+  // A long label may use the tab's padding too.
+  tabBarLabelStyle: {
+    width: tabWidth,
+    maxWidth: tabWidth,
+    fontFamily: FONTS.medium,
+    fontSize: tabWidth < MIN_FULL_SIZE_TAB_WIDTH ? 10 : 11,
+    lineHeight: 15,
+  },
   tabBarAllowFontScaling: false,
 });
 
@@ -68,6 +77,7 @@ export function TabNavigator() {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {bottom} = useSafeAreaInsets();
+  const tabWidth = useWindowDimensions().width / TABS.length;
   const isWide = useWideLayout();
   const {NativeTabs} = useServices().components;
   const Tabs = NativeTabs ?? DrawnTabs;
@@ -96,7 +106,7 @@ export function TabNavigator() {
             options={{
               title: t(tab.labelKey),
               tabBarAccessibilityLabel: t(tab.labelKey),
-              ...buildTabOptions(tab),
+              ...buildTabOptions(tab, tabWidth),
             }}
           />
         ))}
