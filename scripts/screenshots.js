@@ -54,6 +54,7 @@ const selectScenes = (group, variant) =>
   );
 
 async function captureScene(driver, variant, [name, openScene]) {
+  await driver.page.emulateMedia({colorScheme: variant.schemes[0]});
   await driver.closeAll();
   await openScene(driver);
   for (const scheme of variant.schemes) {

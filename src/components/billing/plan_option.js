@@ -3,14 +3,12 @@ import {RADIUS} from '../../theme/tokens';
 import {Row} from '../controls/row';
 import {SelectionMark} from '../controls/selection_mark';
 import {Text} from '../controls/text';
-import {useLargeText} from '../hooks/use_text_size';
 import {createStyles} from '../hooks/use_theme';
 
 export function PlanOption({plan, isSelected, isCurrent, onPress}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const isLargeText = useLargeText();
-  const price = <Text variant="heading2">{plan.price}</Text>;
+
   return (
     <Row
       role="radio"
@@ -24,8 +22,7 @@ export function PlanOption({plan, isSelected, isCurrent, onPress}) {
           ? t('billing.currentPlan')
           : t(`billing.plans.${plan.id}.period`)
       }
-      value={isLargeText && price}
-      trailing={!isLargeText && price}
+      value={<Text variant="heading2">{plan.price}</Text>}
       onPress={isCurrent ? undefined : onPress}
       style={[
         styles.option,

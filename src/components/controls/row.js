@@ -11,7 +11,7 @@ import {Touchable} from './touchable';
  * A list or settings row: [icon or leading] title/subtitle [value] [count] [trailing] [chevron].
  * It is a button when it has `onPress`; a control in `trailing` then needs a row
  * without one, since screen readers cannot reach a button inside a button.
- * `value` is a text, or an element that wraps beneath the title when it must.
+ * `value` is a text, or an element, which large text moves beneath the title.
  */
 export function Row({
   title,
@@ -30,13 +30,15 @@ export function Row({
   ...props
 }) {
   const styles = useStyles();
+  const isLargeText = useLargeText();
+  const isValueElement = isValidElement(value);
   // Large text leaves too few characters on a line.
   const lineCount =
-    useLargeText() && numberOfLines ? numberOfLines + 1 : numberOfLines;
+    isLargeText && numberOfLines ? numberOfLines + 1 : numberOfLines;
   const Container = onPress ? Touchable : View;
   const containerProps = onPress
     ? {onPress, pressedStyle: styles.pressed}
-    : {accessible: !trailing && !isValidElement(value)};
+    : {accessible: !trailing && !isValueElement};
   return (
     <Container {...containerProps} {...props} style={[styles.row, style]}>
       {icon ? <Icon name={icon} size={20} color={iconColor} /> : leading}
@@ -57,8 +59,8 @@ export function Row({
             </Text>
           )}
         </View>
-        {isValidElement(value)
-          ? value
+        {isValueElement
+          ? isLargeText && value
           : Boolean(value) && (
               <Text
                 variant="secondary"
@@ -73,6 +75,7 @@ export function Row({
           {formatNumber(count)}
         </Text>
       )}
+      {isValueElement && !isLargeText && value}
       {trailing}
       {hasChevron && (
         <Icon name="chevron-right" size={17} color="textSecondary" />

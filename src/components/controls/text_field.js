@@ -75,7 +75,8 @@ const useStyles = createStyles(({colors}) => ({
     borderColor: colors.surfaceMuted,
     backgroundColor: colors.surfaceMuted,
   },
-  focusedField: {borderColor: colors.accent},
+  // An orange or red accent would look like an error.
+  focusedField: {borderColor: colors.textSecondary},
   invalidField: {borderColor: colors.danger},
   input: {
     flex: 1,

@@ -10,6 +10,8 @@ import {ToastHost} from '../controls/toast_host';
 import {useKeyCommand, useKeyCommandBarrier} from '../hooks/use_key_command';
 import {createStyles, useTheme} from '../hooks/use_theme';
 
+const BACKDROP_OPACITIES = {light: 0.4, dark: 0.65};
+
 /** Returns `closeSheet(result?)`. An object passed as `result` resolves showSheet. */
 export function useCloseSheet() {
   const sheetRef = useSheetRef();
@@ -56,7 +58,7 @@ export function Sheet({
     <ActionSheet
       gestureEnabled
       animated={!isMotionReduced}
-      defaultOverlayOpacity={scheme === 'dark' ? 0.65 : 0.4}
+      defaultOverlayOpacity={BACKDROP_OPACITIES[scheme]}
       containerStyle={styles.container}
       indicatorStyle={styles.handle}
       backdropProps={{accessible: false, focusable: false, 'aria-hidden': true}}

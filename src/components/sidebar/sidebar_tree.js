@@ -86,6 +86,7 @@ export function SidebarTree({
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={onViewableItemsChanged}
       {...LIST_PROPS}
+      keyboardDismissMode="none"
       ListEmptyComponent={
         failedQuery && <QueryPlaceholder query={failedQuery} />
       }

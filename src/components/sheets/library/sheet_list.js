@@ -31,6 +31,7 @@ export function SheetList({
         )}
         renderScrollComponent={ScrollView}
         {...LIST_PROPS}
+        keyboardDismissMode="none"
         contentContainerStyle={styles.content}
         {...listProps}
       />
