@@ -55,6 +55,8 @@ export const system = {
   async setBackgroundColor(color) {
     document.body.style.background = color;
   },
+  // A computer's display is left to its own settings.
+  async setKeepAwake() {},
   async openSettings() {
     await dialogs.confirm({
       title: 'System settings',

@@ -1,3 +1,4 @@
+import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {hide, preventAutoHideAsync} from 'expo-splash-screen';
 import {setBackgroundColorAsync} from 'expo-system-ui';
 import {Appearance, Linking} from 'react-native';
@@ -13,4 +14,7 @@ export const system = {
   setBackgroundColor: setBackgroundColorAsync,
   openSettings: () => Linking.openSettings(),
   hideLaunchScreen: hide,
+  // Android rejects once the activity is gone, and its screen with it.
+  setKeepAwake: isOn =>
+    (isOn ? activateKeepAwakeAsync() : deactivateKeepAwake()).catch(() => {}),
 };

@@ -46,6 +46,7 @@ export function createFakeSystem() {
     backgroundColor: null,
     openSettingsCount: 0,
     isLaunchScreenVisible: true,
+    isKeptAwake: false,
     setColorScheme(colorScheme) {
       system.colorScheme = colorScheme;
     },
@@ -54,6 +55,9 @@ export function createFakeSystem() {
     },
     async openSettings() {
       system.openSettingsCount += 1;
+    },
+    async setKeepAwake(isOn) {
+      system.isKeptAwake = isOn;
     },
     hideLaunchScreen() {
       system.isLaunchScreenVisible = false;

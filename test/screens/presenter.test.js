@@ -75,3 +75,12 @@ test('only empty blocks give "Nothing to present"', async () => {
   await pressButton('Exit presentation');
   expect(screen.queryByText('Nothing to present')).toBeNull();
 });
+
+test('the screen stays awake only while presenting', async () => {
+  const {services} = await openNotes('Reader', {blocks: BLOCKS});
+  await pressButton('Present');
+  expect(services.system.isKeptAwake).toBe(true);
+  act(() => services.keyCommands.pressKey('escape'));
+  await advanceTime();
+  expect(services.system.isKeptAwake).toBe(false);
+});

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import {EmptyState} from '../../components/controls/empty_state';
 import {IconButton} from '../../components/controls/icon_button';
 import {QueryPlaceholder} from '../../components/controls/query_placeholder';
 import {useKeyCommand} from '../../components/hooks/use_key_command';
+import {useServices} from '../../components/hooks/use_services';
 import {DarkScreen} from '../../components/reader/dark_screen';
 import {SlideDeck} from '../../components/reader/slide_deck';
 import {useReadableDocument} from '../../components/reader/use_readable_document';
@@ -24,6 +25,14 @@ export function PresenterScreen({navigation, route}) {
   );
   const exitPresenter = () => navigation.goBack();
   useKeyCommand('escape', exitPresenter, useIsFocused());
+
+  const {system} = useServices();
+  useEffect(() => {
+    system.setKeepAwake(true);
+    return () => {
+      system.setKeepAwake(false);
+    };
+  }, [system]);
 
   return (
     <DarkScreen onAccessibilityEscape={exitPresenter}>
