@@ -1,9 +1,10 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from '../hooks/use_theme';
 import {ICONS} from './icon_set';
 
 /** `name` is a key of ICONS. `color` is a theme color name or a color value. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 22,
   color = 'text',
@@ -23,6 +24,6 @@ export function Icon({
       style={styles.icon}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({icon: {flexShrink: 0}});

@@ -1,4 +1,4 @@
-import {useEffect, useMemo} from 'react';
+import {memo, useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
@@ -17,7 +17,7 @@ const TARGET_OVERHANG = 14;
 const GRIP_HEIGHT = 24;
 
 /** The grip that reorders a row. A tap calls `onPress(blockId)`, and `onMove(direction)` serves screen readers. */
-export function DragHandle({
+export const DragHandle = memo(function DragHandle({
   blockId,
   dragHandlers,
   isProminent,
@@ -68,7 +68,7 @@ export function DragHandle({
       </View>
     </GestureDetector>
   );
-}
+});
 
 const useStyles = createStyles(({colors}) => ({
   target: {
