@@ -45,7 +45,11 @@ export function Workspace({children}) {
 
   return (
     <View style={styles.workspace}>
-      {hasSidebar && <Sidebar />}
+      {isWide && (
+        <View style={[styles.sidebar, isFullScreen && styles.hidden]}>
+          <Sidebar />
+        </View>
+      )}
       <SafeAreaInsetsContext value={screenInsets}>
         <View style={styles.screens}>{children}</View>
       </SafeAreaInsetsContext>
@@ -55,5 +59,8 @@ export function Workspace({children}) {
 
 const styles = StyleSheet.create({
   workspace: {flex: 1, flexDirection: 'row'},
+  sidebar: {flexDirection: 'row'},
+  // Hidden rather than unmounted, so that its folders stay expanded.
+  hidden: {display: 'none'},
   screens: {flex: 1},
 });
