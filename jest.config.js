@@ -54,6 +54,9 @@ const createPlatformProject = platform => ({
 module.exports = {
   // A cold transform cache compiles the app inside the first screen test.
   testTimeout: 120000,
+  maxWorkers: '100%',
+  // A worker keeps some memory of every suite that it has run.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedSettings,
