@@ -68,7 +68,7 @@ test('an edit waits, then syncs by itself', async () => {
   await waitForSync();
   expectStatus('Synced');
   await app.tablet.sync();
-  expect((await app.tablet.load()).title).toBe('Skye');
+  expect((await app.tablet.readDocument()).title).toBe('Skye');
 });
 
 test('shows a cycle in progress', async () => {
@@ -101,7 +101,7 @@ test('an offline edit syncs at the next launch', async () => {
     prepareServices: createSignIn(app.services.syncStore.cloud),
   });
   await app.tablet.sync();
-  expect((await app.tablet.load()).title).toBe('Skye');
+  expect((await app.tablet.readDocument()).title).toBe('Skye');
 });
 
 test('a change from another device arrives on foreground', async () => {

@@ -113,9 +113,9 @@ test('the result of a resolution undoes it', async () => {
   const {phone, blocks} = await openConflict();
   const inverse = await resolveCopy(phone, blocks[1], 'copy');
   await phone.write(transaction => saveDrafts(transaction, inverse));
-  expect((await phone.load()).blocks.map(block => block.content)).toEqual(
-    blocks.map(block => block.content),
-  );
+  expect(
+    (await phone.readDocument()).blocks.map(block => block.content),
+  ).toEqual(blocks.map(block => block.content));
 });
 
 test('keeping the copy of a title makes it the title', async () => {
@@ -123,7 +123,7 @@ test('keeping the copy of a title makes it the title', async () => {
   await phone.editTitle('Mull');
   await tablet.editTitle('*Skye*');
   await syncInOrder(phone, tablet);
-  const [copy] = (await tablet.load()).blocks;
+  const [copy] = (await tablet.readDocument()).blocks;
   expect(copy.content.conflictOf).toBe(DOCUMENT_ID);
   await resolveCopy(tablet, copy, 'copy');
   expect(await convergeDevices(tablet, phone)).toMatchObject({

@@ -32,12 +32,13 @@ async function openDocument(blocks = ['Pack tent', 'Book ferry']) {
       ),
     purge: () =>
       database.write(transaction => purgeDocuments(transaction, [documentId])),
-    load: () => database.read(reader => loadDocument(reader, documentId)),
+    readDocument: () =>
+      database.read(reader => loadDocument(reader, documentId)),
   };
 }
 
 test('stores inserted, edited and deleted blocks and the title', async () => {
-  const {blocks, save, load} = await openDocument();
+  const {blocks, save, readDocument} = await openDocument();
   const inserted = {
     id: 'new',
     sortKey: 'a5',
@@ -52,7 +53,7 @@ test('stores inserted, edited and deleted blocks and the title', async () => {
       {base: null, draft: inserted},
     ],
   });
-  const document = await load();
+  const document = await readDocument();
   expect(result.isMerged).toBe(false);
   expect(document.title).toBe('Island trip');
   expect(document.blocks).toEqual(result.savedBlocks);
@@ -80,7 +81,7 @@ test('costs one query more than editDocument without a conflict', async () => {
 });
 
 test('keeps an edit that arrived in another block', async () => {
-  const {blocks, save, receive, load} = await openDocument();
+  const {blocks, save, receive, readDocument} = await openDocument();
   await receive({
     title: 'Skye',
     savedBlocks: [withContent(blocks[1], {text: 'Book train'})],
@@ -91,7 +92,7 @@ test('keeps an edit that arrived in another block', async () => {
       {base: blocks[0], draft: withContent(blocks[0], {text: 'Pack stove'})},
     ],
   });
-  const document = await load();
+  const document = await readDocument();
   expect(document.title).toBe('Skye');
   expect(getContents(document)).toEqual([
     {text: 'Pack stove'},
@@ -100,14 +101,14 @@ test('keeps an edit that arrived in another block', async () => {
 });
 
 test('a conflicting draft keeps its block, with the arrived text below it', async () => {
-  const {blocks, save, receive, load} = await openDocument();
+  const {blocks, save, receive, readDocument} = await openDocument();
   await receive({savedBlocks: [withContent(blocks[0], {text: 'Pack map'})]});
   await save({
     blocks: [
       {base: blocks[0], draft: withContent(blocks[0], {text: 'Pack stove'})},
     ],
   });
-  const document = await load();
+  const document = await readDocument();
   expect(document.blocks[0].id).toBe(blocks[0].id);
   expect(getContents(document)).toEqual([
     {text: 'Pack stove'},
@@ -117,10 +118,10 @@ test('a conflicting draft keeps its block, with the arrived text below it', asyn
 });
 
 test('a conflicting title draft keeps the arrived title as the first block', async () => {
-  const {documentId, save, receive, load} = await openDocument();
+  const {documentId, save, receive, readDocument} = await openDocument();
   await receive({title: 'Skye'});
   await save({title: {base: 'Trip', draft: 'Mull'}});
-  const document = await load();
+  const document = await readDocument();
   expect(document.title).toBe('Mull');
   expect(document.blocks[0].content).toEqual({
     text: 'Skye',
@@ -129,7 +130,7 @@ test('a conflicting title draft keeps the arrived title as the first block', asy
 });
 
 test('typing in an item that was checked elsewhere is no conflict', async () => {
-  const {blocks, save, receive, load} = await openDocument([
+  const {blocks, save, receive, readDocument} = await openDocument([
     {type: 'checklist', content: {text: 'oats'}},
   ]);
   await receive({
@@ -140,31 +141,35 @@ test('typing in an item that was checked elsewhere is no conflict', async () => 
       {base: blocks[0], draft: withContent(blocks[0], {text: 'oat milk'})},
     ],
   });
-  expect(getContents(await load())).toEqual([
+  expect(getContents(await readDocument())).toEqual([
     {text: 'oat milk', checked: true, completedAt: 5},
   ]);
 });
 
 test('a deletion leaves a block whose edit arrived meanwhile', async () => {
-  const {blocks, save, receive, load} = await openDocument(['Pack tent']);
+  const {blocks, save, receive, readDocument} = await openDocument([
+    'Pack tent',
+  ]);
   await receive({savedBlocks: [withContent(blocks[0], {text: 'Pack map'})]});
   await save({blocks: [{base: blocks[0], draft: null}]});
-  expect(getContents(await load())).toEqual([{text: 'Pack map'}]);
+  expect(getContents(await readDocument())).toEqual([{text: 'Pack map'}]);
 });
 
 test('a draft restores a block whose deletion arrived meanwhile', async () => {
-  const {blocks, save, receive, load} = await openDocument(['Pack tent']);
+  const {blocks, save, receive, readDocument} = await openDocument([
+    'Pack tent',
+  ]);
   await receive({deletedBlockIds: [blocks[0].id]});
   await save({
     blocks: [
       {base: blocks[0], draft: withContent(blocks[0], {text: 'Pack stove'})},
     ],
   });
-  expect(getContents(await load())).toEqual([{text: 'Pack stove'}]);
+  expect(getContents(await readDocument())).toEqual([{text: 'Pack stove'}]);
 });
 
 test('a draft recreates a document that was purged while it was open', async () => {
-  const {blocks, save, purge, load} = await openDocument();
+  const {blocks, save, purge, readDocument} = await openDocument();
   await purge();
   await save({
     title: {base: 'Trip', draft: 'Trip'},
@@ -172,7 +177,7 @@ test('a draft recreates a document that was purged while it was open', async () 
       {base: blocks[0], draft: withContent(blocks[0], {text: 'Pack stove'})},
     ],
   });
-  expect(await load()).toMatchObject({
+  expect(await readDocument()).toMatchObject({
     title: 'Trip',
     deletedAt: null,
     blocks: [{id: blocks[0].id, content: {text: 'Pack stove'}}],
@@ -180,8 +185,8 @@ test('a draft recreates a document that was purged while it was open', async () 
 });
 
 test('a draft without writing leaves a purged document purged', async () => {
-  const {blocks, save, purge, load} = await openDocument();
+  const {blocks, save, purge, readDocument} = await openDocument();
   await purge();
   await save({blocks: [{base: blocks[0], draft: null}]});
-  expect(await load()).toBeNull();
+  expect(await readDocument()).toBeNull();
 });

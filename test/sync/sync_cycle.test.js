@@ -38,7 +38,10 @@ test('folders, filing, attachments and links arrive', async () => {
   await convergeDevices(phone, tablet);
 
   const [folder] = await tablet.listRecords('folder');
-  expect(await tablet.load()).toMatchObject({...filing, folderId: folder.id});
+  expect(await tablet.readDocument()).toMatchObject({
+    ...filing,
+    folderId: folder.id,
+  });
   expect(await tablet.files.readText(`/documents/${localPath}`)).toBe('pixels');
   expect(
     (await listAllLinks(tablet))

@@ -39,14 +39,14 @@ export const getOptionLabel = (t, id) => t(`editor.blockTypes.${id}`);
 
 /** Returns the options that match `query` in a label or keyword, label prefixes first. */
 export function filterBlockOptions(t, query) {
-  const normalize = text => buildSearchText(text).toLowerCase().trim();
-  const term = normalize(query);
+  const normalizeText = text => buildSearchText(text).toLowerCase().trim();
+  const term = normalizeText(query);
   if (term === '') {
     return query.trim() === '' ? BLOCK_OPTIONS : [];
   }
-  const getLabel = option => normalize(getOptionLabel(t, option.id));
+  const getLabel = option => normalizeText(getOptionLabel(t, option.id));
   const matches = BLOCK_OPTIONS.filter(option =>
-    ` ${getLabel(option)} ${normalize(t(`editor.blockKeywords.${option.id}`))}`.includes(
+    ` ${getLabel(option)} ${normalizeText(t(`editor.blockKeywords.${option.id}`))}`.includes(
       ` ${term}`,
     ),
   );

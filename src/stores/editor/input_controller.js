@@ -194,12 +194,12 @@ export class InputController {
     if (!this.isCaretAtStart()) {
       return;
     }
-    const join = () =>
+    const joinBlocks = () =>
       this.isCaretAtStart() && this.session.runCommand(joinBackward);
     if (!this.isAndroid) {
-      join();
+      joinBlocks();
     } else if (Date.now() - this.changedAt > AUTOCORRECT_WINDOW_MS) {
-      this.startTimer('backspace', join, AUTOCORRECT_WINDOW_MS);
+      this.startTimer('backspace', joinBlocks, AUTOCORRECT_WINDOW_MS);
     }
   };
 

@@ -33,13 +33,17 @@ function observeMethods(target, names, onStep) {
 
 // Also steps inside each transaction, before its commit.
 function observeDatabase(database, onStep) {
-  const write = (callback, options) =>
+  const writeTransaction = (callback, options) =>
     database.write(async transaction => {
       const result = await callback(transaction);
       await onStep('commit');
       return result;
     }, options);
-  return observeMethods({...database, write}, ['write'], onStep);
+  return observeMethods(
+    {...database, write: writeTransaction},
+    ['write'],
+    onStep,
+  );
 }
 
 /** Opens the app's real database in memory, with a SyncStore on `cloud`. Ids are deterministic. */

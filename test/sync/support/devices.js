@@ -11,21 +11,21 @@ export const DOCUMENT_ID = 'trip';
 
 // Adds shorthands for the document DOCUMENT_ID. Blocks are addressed by index.
 function addDocumentHelpers(device) {
-  const load = () =>
+  const readDocument = () =>
     device.database.read(reader => loadDocument(reader, DOCUMENT_ID));
   const save = drafts =>
     device.write(transaction =>
       saveDrafts(transaction, {documentId: DOCUMENT_ID, ...drafts}),
     );
   async function saveBlock(index, buildDraft) {
-    const base = (await load()).blocks[index];
+    const base = (await readDocument()).blocks[index];
     await save({blocks: [{base, draft: buildDraft(base)}]});
   }
   return {
     ...device,
-    load,
+    readDocument,
     getTexts: async () =>
-      (await load()).blocks.map(block => block.content.text),
+      (await readDocument()).blocks.map(block => block.content.text),
     editBlock: (index, content) =>
       saveBlock(index, base => ({
         ...base,
@@ -49,7 +49,7 @@ function addDocumentHelpers(device) {
         ],
       }),
     editTitle: async draft =>
-      save({title: {base: (await load()).title, draft}}),
+      save({title: {base: (await readDocument()).title, draft}}),
     async purge() {
       const attachments = await device.write(transaction =>
         purgeDocuments(transaction, [DOCUMENT_ID]),
@@ -96,5 +96,5 @@ export async function convergeDevices(first, second) {
   expect([await first.countWaiting(), await second.countWaiting()]).toEqual([
     0, 0,
   ]);
-  return first.load();
+  return first.readDocument();
 }
