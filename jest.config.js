@@ -7,7 +7,11 @@ const LOGIC_DIRECTORIES = [
   'sync',
   'utils',
 ];
-const SCREEN_DIRECTORIES = ['acceptance', 'components', 'platform', 'screens'];
+// The other screens differ too little on Android to pay for a second run.
+const SCREEN_DIRECTORIES = {
+  ios: ['acceptance', 'components', 'platform', 'screens'],
+  android: ['acceptance', 'components', 'platform', 'screens/editor'],
+};
 // Packages that publish untranspiled source or only ES modules.
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native.*',
@@ -40,7 +44,7 @@ const createPlatformProject = platform => ({
   ...sharedSettings,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: matchTests(SCREEN_DIRECTORIES),
+  testMatch: matchTests(SCREEN_DIRECTORIES[platform]),
   transform: {
     '\\.mjs$': [
       'babel-jest',
@@ -53,7 +57,7 @@ const createPlatformProject = platform => ({
 
 module.exports = {
   // A cold transform cache compiles the app inside the first screen test.
-  testTimeout: 120000,
+  testTimeout: 300000,
   maxWorkers: '100%',
   // A worker keeps some memory of every suite that it has run.
   workerIdleMemoryLimit: '1500MB',
