@@ -27,9 +27,6 @@ if (!Object.hasOwn(COMMANDS, commandName)) {
 }
 
 copySqliteBuild();
-if (commandName === 'start') {
-  process.stdout.write(`Ribbonleaf preview: http://localhost:${PORT}\n`);
-}
 const expoProcess = spawn(
   process.execPath,
   [
