@@ -32,7 +32,7 @@ async function addImage({phone, tablet}) {
 describe.each(['deleting', 'editing'])(
   'when the %s device syncs first',
   firstRole => {
-    const convergeDevices = ({phone, tablet}) =>
+    const convergeInOrder = ({phone, tablet}) =>
       firstRole === 'deleting'
         ? convergeDevices(phone, tablet)
         : convergeDevices(tablet, phone);
@@ -41,7 +41,7 @@ describe.each(['deleting', 'editing'])(
       const devices = await openSyncedDevices();
       await devices.phone.deleteBlock(0);
       await devices.tablet.editBlock(0, {text: 'Pack map'});
-      await convergeDevices(devices);
+      await convergeInOrder(devices);
       expect(await devices.phone.getTexts()).toEqual([
         'Pack map',
         'Book ferry',
@@ -52,7 +52,7 @@ describe.each(['deleting', 'editing'])(
       const devices = await openSyncedDevices();
       await devices.phone.deleteBlock(0);
       await devices.tablet.moveBlock(0, 'a5');
-      await convergeDevices(devices);
+      await convergeInOrder(devices);
       expect(await devices.phone.getTexts()).toEqual(['Book ferry']);
     });
 
@@ -60,7 +60,7 @@ describe.each(['deleting', 'editing'])(
       const devices = await openSyncedDevices();
       await moveToTrash(devices.phone);
       await devices.tablet.editBlock(0, {text: 'Pack map'});
-      expect((await convergeDevices(devices)).deletedAt).not.toBeNull();
+      expect((await convergeInOrder(devices)).deletedAt).not.toBeNull();
       expect(await devices.phone.getTexts()).toEqual([
         'Pack map',
         'Book ferry',
@@ -72,7 +72,7 @@ describe.each(['deleting', 'editing'])(
       await moveToTrash(devices.phone);
       await devices.tablet.editBlock(0, {text: 'Pack map'});
       const now = advanceClocks(devices, 40 * DAY_MS);
-      const {deletedAt} = await convergeDevices(devices);
+      const {deletedAt} = await convergeInOrder(devices);
       expect(countDaysUntilPurge(deletedAt, now)).toBe(TRASH_RETENTION_DAYS);
     });
 
@@ -83,7 +83,7 @@ describe.each(['deleting', 'editing'])(
         addTags(transaction, [DOCUMENT_ID], ['travel']),
       );
       const now = advanceClocks(devices, 40 * DAY_MS);
-      const {deletedAt} = await convergeDevices(devices);
+      const {deletedAt} = await convergeInOrder(devices);
       expect(countDaysUntilPurge(deletedAt, now)).toBe(0);
     });
 
@@ -91,7 +91,7 @@ describe.each(['deleting', 'editing'])(
       const devices = await openSyncedDevices();
       await addImage(devices);
       await devices.phone.purge();
-      await convergeDevices(devices);
+      await convergeInOrder(devices);
       expect(await devices.tablet.getSnapshot()).toEqual({});
       expect(devices.tablet.files.listPaths()).toEqual([]);
     });
@@ -103,7 +103,7 @@ describe.each(['deleting', 'editing'])(
       await moveToTrash(phone);
       await phone.purge();
       await tablet.editBlock(0, {text: 'Pack map'});
-      expect(await convergeDevices(devices)).toMatchObject({
+      expect(await convergeInOrder(devices)).toMatchObject({
         title: 'Trip',
         deletedAt: null,
       });
@@ -126,7 +126,7 @@ describe.each(['deleting', 'editing'])(
       await tablet.write(transaction =>
         untrashDocuments(transaction, [DOCUMENT_ID]),
       );
-      await convergeDevices(devices);
+      await convergeInOrder(devices);
       expect(await phone.getTexts()).toEqual(['Pack tent', 'Book ferry']);
     });
 
@@ -140,7 +140,7 @@ describe.each(['deleting', 'editing'])(
       );
       await phone.files.remove(`/documents/${localPath}`);
       await tablet.editBlock(0, {text: 'Harbor at dusk'});
-      await convergeDevices(devices);
+      await convergeInOrder(devices);
       expect(await phone.files.readText(`/documents/${localPath}`)).toBe(
         'pixels',
       );
