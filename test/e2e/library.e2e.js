@@ -95,6 +95,13 @@ test('scrolls the sidebar to a document that was opened elsewhere', () =>
     const row = page
       .getByTestId('sidebar')
       .getByRole('button', {name: 'Note 1500'});
-    const {y} = await row.boundingBox();
+    // FlashList scrolls to a distant row in several steps.
+    let y = null;
+    let previousY;
+    do {
+      previousY = y;
+      await page.waitForTimeout(500);
+      ({y} = await row.boundingBox());
+    } while (y !== previousY);
     assert.ok(y > 300 && y < 720, `The row is at y = ${y}`);
   }));
