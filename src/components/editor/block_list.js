@@ -65,14 +65,6 @@ export const BlockList = observer(function BlockList({
     }
   }, [openedBlockId, scroller]);
 
-  function handleViewportLayout({nativeEvent: {layout}}) {
-    const hasShrunk = layout.height < scroller.viewportHeight;
-    scroller.viewportHeight = layout.height;
-    if (hasShrunk && handleId) {
-      scroller.revealRow(handleId);
-    }
-  }
-
   function continueWriting() {
     // Android's Back hides the keyboard and leaves the input focused.
     if (view.hasFocus && keyboardHeight === 0) {
@@ -106,7 +98,11 @@ export const BlockList = observer(function BlockList({
     );
 
   return (
-    <View style={styles.container} onLayout={handleViewportLayout}>
+    <View
+      style={styles.container}
+      onLayout={({nativeEvent}) =>
+        scroller.resizeViewport(nativeEvent.layout.height, handleId)
+      }>
       <KeyboardAwareScrollView
         ref={scrollView => {
           scroller.scrollView = scrollView;
@@ -124,7 +120,7 @@ export const BlockList = observer(function BlockList({
         }
         contentContainerStyle={styles.content}
         onScroll={({nativeEvent}) =>
-          scroller.setScrollTop(nativeEvent.contentOffset.y)
+          scroller.handleScroll(nativeEvent.contentOffset.y)
         }
         onScrollBeginDrag={scroller.stopReveal}
         onContentSizeChange={scroller.scheduleReveal}>

@@ -17,6 +17,8 @@ function estimateHeight(block) {
 export class ListScroller {
   scrollView = null;
   scrollTop = 0;
+  /** The offset of the last scroll event; `scrollTop` runs ahead of it after scrollTo. */
+  reportedScrollTop = 0;
   headerHeight = 0;
   /** The part of the viewport that the keyboard covers. */
   coveredHeight = 0;
@@ -39,6 +41,40 @@ export class ListScroller {
   /** Returns the top of the row at `index` within the scrolled content. */
   getRowTop(index) {
     return this.headerHeight + this.geometry.getOffset(index);
+  }
+
+  isRowInViewport(blockId, scrollTop) {
+    const index = this.geometry.ids.indexOf(blockId);
+    const top = index < 0 ? 0 : this.getRowTop(index);
+    const bottom = this.getRowTop(index + 1);
+    return top < scrollTop + this.viewportHeight && bottom > scrollTop;
+  }
+
+  // A wheel, a trackpad and a screen reader scroll without a drag event, so a
+  // reveal also ends when a scroll takes its row out of the viewport.
+  handleScroll(scrollTop) {
+    const blockId = this.target?.blockId;
+    if (
+      blockId &&
+      this.isRowInViewport(blockId, this.reportedScrollTop) &&
+      !this.isRowInViewport(blockId, scrollTop)
+    ) {
+      this.stopReveal();
+    }
+    this.reportedScrollTop = scrollTop;
+    this.setScrollTop(scrollTop);
+  }
+
+  /** Keeps the row of `activeId` in a shrinking viewport, unless it was scrolled away. */
+  resizeViewport(height, activeId) {
+    if (
+      activeId &&
+      height < this.viewportHeight &&
+      this.isRowInViewport(activeId, this.scrollTop)
+    ) {
+      this.revealRow(activeId);
+    }
+    this.viewportHeight = height;
   }
 
   setScrollTop(scrollTop) {
