@@ -1,5 +1,13 @@
+import {splitIntoBatches} from '../utils/collections';
 import {MAX_ARCHIVE_BYTES, MAX_ARCHIVE_ENTRIES} from '../utils/limits';
+import {yieldToScreen} from '../utils/scheduling';
 
+export const ARCHIVE_LIMITS = {
+  maxBytes: MAX_ARCHIVE_BYTES,
+  maxEntries: MAX_ARCHIVE_ENTRIES,
+};
+
+const ENTRY_BATCH_SIZE = 5000;
 const REASONS_BY_CODE = {
   ERR_CORRUPT_ARCHIVE: 'corrupt',
   ERR_UNSAFE_PATH: 'unsafePath',
@@ -27,27 +35,28 @@ export const isEntryIncluded = (entryPath, includedPaths) =>
   includedPaths?.some(path => `${entryPath}/`.startsWith(`${path}/`)) ?? true;
 
 /** Returns the ArchiveError reason for which `entries` exceed a limit, or null. */
-export function getExceededArchiveLimit(entries) {
-  if (entries.length > MAX_ARCHIVE_ENTRIES) {
+export function getExceededArchiveLimit(entries, limits = ARCHIVE_LIMITS) {
+  if (entries.length > limits.maxEntries) {
     return 'tooManyEntries';
   }
   const sizeBytes = entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
-  return sizeBytes > MAX_ARCHIVE_BYTES ? 'tooLarge' : null;
+  return sizeBytes > limits.maxBytes ? 'tooLarge' : null;
 }
 
-function assertExtractable(entries, includedEntries) {
+// Returns the included entries. An unsafe path is refused even where it is not included.
+function selectEntries(entries, includedPaths) {
   const unsafeEntry = entries.find(({path}) => UNSAFE_PATH_PATTERN.test(path));
   if (unsafeEntry) {
     throw new ArchiveError('unsafePath', unsafeEntry.path);
   }
+  const includedEntries = entries.filter(({path}) =>
+    isEntryIncluded(path, includedPaths),
+  );
   const encryptedEntry = includedEntries.find(entry => entry.isEncrypted);
   if (encryptedEntry) {
     throw new ArchiveError('encrypted', encryptedEntry.path);
   }
-  const reason = getExceededArchiveLimit(includedEntries);
-  if (reason) {
-    throw new ArchiveError(reason, `${includedEntries.length} entries`);
-  }
+  return includedEntries;
 }
 
 /**
@@ -58,16 +67,21 @@ export async function extractArchive(
   archive,
   source,
   directory,
-  {signal, includedPaths} = {},
+  {signal, includedPaths, limits} = {},
 ) {
   // The code varies: iOS reports a file that is no ZIP archive as ERR_FILE_NOT_FOUND.
   const entries = await archive.listEntries(source).catch(error => {
     throw new ArchiveError('corrupt', error.message);
   });
-  const includedEntries = entries.filter(({path}) =>
-    isEntryIncluded(path, includedPaths),
-  );
-  assertExtractable(entries, includedEntries);
+  const includedEntries = [];
+  for (const batch of splitIntoBatches(entries, ENTRY_BATCH_SIZE)) {
+    includedEntries.push(...selectEntries(batch, includedPaths));
+    await yieldToScreen();
+  }
+  const reason = getExceededArchiveLimit(includedEntries, limits);
+  if (reason) {
+    throw new ArchiveError(reason, `${includedEntries.length} entries`);
+  }
   // The library rejects a selection that matches no entry.
   if (!includedPaths || includedEntries.length > 0) {
     await archive

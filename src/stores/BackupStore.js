@@ -7,11 +7,17 @@ import {getBackupProfile, restoreProfile} from './backup/profile';
 
 const STORAGE_KEY = 'lastBackupAt';
 
+function buildFileName(createdAt, {number, count}) {
+  const name = i18n.t('backup.fileName', {day: toDay(createdAt)});
+  return `${count > 1 ? i18n.t('backup.parts.fileName', {name, number, partCount: count}) : name}.zip`;
+}
+
 /**
  * Runs one backup or restore at a time. `stage` is 'idle', 'backingUp', 'saving',
- * 'opening', 'reviewing' or 'restoring'. `outcome` is how the last job ended:
- * {kind, ...}, where `kind` is 'backedUp', 'notSaved', 'restored',
- * 'restoreCancelled' or 'failed' (with the `error` and the `stage` it ended).
+ * 'opening', 'reviewing' or 'restoring'. `part` is the {number, count} of the
+ * archive being compressed or saved. `outcome` is how the last job ended: {kind, ...},
+ * where `kind` is 'backedUp', 'notSaved', 'partlySaved' (with the first unsaved `part`),
+ * 'restored', 'restoreCancelled' or 'failed' (with the `error` and the `stage` it ended).
  */
 export const BackupStore = types
   .model('BackupStore', {lastBackupAt: types.maybeNull(types.number)})
@@ -19,6 +25,7 @@ export const BackupStore = types
     stage: 'idle',
     fraction: 0,
     isCancelling: false,
+    part: null,
     openedBackup: null,
     outcome: null,
   }))
@@ -45,8 +52,11 @@ export const BackupStore = types
     async function finishJob(outcome) {
       // What cannot be removed now is removed at the next launch.
       await files.remove(workDirectory).catch(() => {});
-      self.setFields({stage: 'idle', openedBackup: null, outcome});
+      self.setFields({stage: 'idle', part: null, openedBackup: null, outcome});
     }
+
+    const getPartialOutcome = () =>
+      self.part?.number > 1 ? {kind: 'partlySaved', part: self.part} : null;
 
     /** `job` resolves with its outcome, or after it has entered the review. */
     async function runJob(requiredStage, job) {
@@ -58,7 +68,9 @@ export const BackupStore = types
         if (!controller.signal.aborted) {
           return {kind: 'failed', stage: self.stage, error};
         }
-        return self.stage === 'restoring' ? {kind: 'restoreCancelled'} : null;
+        return self.stage === 'restoring'
+          ? {kind: 'restoreCancelled'}
+          : getPartialOutcome();
       });
       if (self.stage !== 'reviewing') {
         await finishJob(outcome);
@@ -67,43 +79,60 @@ export const BackupStore = types
 
     async function writeAndSaveBackup() {
       const progress = enterStage('backingUp');
+      const {
+        compressPart,
+        stageBackup,
+      } = require('../formats/backup/write_backup');
       const {editor, settings} = getRoot(self);
       const isFlushed = await editor.flushDrafts();
       const createdAt = database.getTime();
-      const fileName = `${i18n.t('backup.fileName', {day: toDay(createdAt)})}.zip`;
-      const path = `${workDirectory}/${fileName}`;
-      const summary =
-        await require('../formats/backup/write_backup').writeBackup(
-          environment,
-          {
-            ...progress,
-            ...getBackupProfile(settings, files),
-            fallbackName: i18n.t('common.untitled'),
-            stagingDirectory: `${workDirectory}/${database.createId()}`,
-            target: path,
-          },
-        );
-      self.setFields({stage: 'saving', fraction: 1});
-      if (
-        !(await pickers.saveFile({path, fileName, mime: 'application/zip'}))
-      ) {
-        return {kind: 'notSaved'};
+      const {parts, ...counts} = await stageBackup(environment, {
+        ...progress,
+        ...getBackupProfile(settings, files),
+        fallbackName: i18n.t('common.untitled'),
+        directory: `${workDirectory}/${database.createId()}`,
+      });
+      let sizeBytes = 0;
+      // Android's dialog saves one file, and the device needs space for only one archive.
+      for (const part of parts) {
+        const fileName = buildFileName(createdAt, part);
+        const path = `${workDirectory}/${fileName}`;
+        self.setFields({stage: 'backingUp', part});
+        sizeBytes += await compressPart(services, part, {
+          ...progress,
+          target: path,
+        });
+        self.setFields({stage: 'saving'});
+        if (
+          !(await pickers.saveFile({path, fileName, mime: 'application/zip'}))
+        ) {
+          return getPartialOutcome() ?? {kind: 'notSaved'};
+        }
+        await files.remove(path);
       }
       await settingsStorage.setItem(STORAGE_KEY, String(createdAt));
       self.setFields({lastBackupAt: createdAt});
-      return {kind: 'backedUp', ...summary, hasUnsavedChanges: !isFlushed};
+      return {
+        kind: 'backedUp',
+        ...counts,
+        sizeBytes,
+        partCount: parts.length,
+        hasUnsavedChanges: !isFlushed,
+      };
     }
 
     async function pickAndOpenBackup() {
       const progress = enterStage('opening');
-      const [file] = await pickers.pickFiles();
-      if (!file) {
+      const sources = await pickers.pickFiles({allowsMultiple: true});
+      if (sources.length === 0) {
         return null;
       }
       const directory = `${workDirectory}/${database.createId()}`;
       const backup = await require('../formats/backup/read_backup')
-        .openBackup(services, {...progress, source: file.path, directory})
-        .finally(() => files.remove(file.path));
+        .openBackup(services, {...progress, sources, directory})
+        .finally(() =>
+          Promise.all(sources.map(({path}) => files.remove(path))),
+        );
       const isLibraryEmpty = !(await database.read(hasOwnDocuments));
       self.setFields({
         stage: 'reviewing',
@@ -127,11 +156,12 @@ export const BackupStore = types
           progress,
         );
       if (includesProfile) {
-        await restoreProfile(settings, files, backup);
+        await restoreProfile(settings, files, backup.parts[0]);
       }
       return {
         kind: 'restored',
         ...counts,
+        parts: backup.parts,
         invalidCount: backup.contents.invalidCount,
       };
     }

@@ -5,7 +5,7 @@ import mimeTypes from 'mime/lite';
 import {saveRecords} from '../../src/database/records';
 import {openBackup} from '../../src/formats/backup/read_backup';
 import {restoreBackup} from '../../src/formats/backup/restore_backup';
-import {writeBackup} from '../../src/formats/backup/write_backup';
+import {compressPart, stageBackup} from '../../src/formats/backup/write_backup';
 import {exportDocument} from '../../src/formats/document_export';
 import {i18n} from '../../src/i18n/i18n';
 import {
@@ -95,37 +95,54 @@ export const exportTestDocument = (library, documentId, format, options) =>
     ...options,
   });
 
-/** Returns the summary of writeBackup, and the archive as the Buffer `content`. */
+/** Returns the counts of stageBackup, each archive as a Buffer in `contents`, and the first as `content`. */
 export async function createTestBackup(library, options) {
   const directory = createTemporaryDirectory();
-  const target = `${directory}/backup.zip`;
-  const summary = await writeBackup(library, {
+  const {parts, ...counts} = await stageBackup(library, {
     profile: {name: 'Mara'},
     fallbackName: 'Untitled',
-    stagingDirectory: `${directory}/staging`,
-    target,
+    directory,
     onProgress: ignoreProgress,
     ...options,
   });
-  return {...summary, content: fs.readFileSync(target)};
+  const contents = [];
+  for (const part of parts) {
+    const target = `${directory}/${part.number}.zip`;
+    await compressPart(library.services, part, {
+      target,
+      onProgress: ignoreProgress,
+    });
+    contents.push(fs.readFileSync(target));
+  }
+  return {...counts, contents, content: contents[0]};
 }
 
-export function openTestBackup({services}, content) {
+/** `content` is one archive or a list, whose files are named 1.zip, 2.zip and so on. */
+export function openTestBackup({services}, content, {limits} = {}) {
   const directory = createTemporaryDirectory();
-  const source = `${directory}/backup.zip`;
-  fs.writeFileSync(source, content);
+  const sources = [content].flat().map((bytes, index) => {
+    const fileName = `${index + 1}.zip`;
+    const path = `${directory}/${fileName}`;
+    fs.writeFileSync(path, bytes);
+    return {path, fileName};
+  });
   return openBackup(services, {
-    source,
+    sources,
     directory: `${directory}/extracted`,
+    limits,
     onProgress: ignoreProgress,
   });
 }
 
 export async function restoreTestBackup(library, {content}, options) {
-  return restoreBackup(library, await openTestBackup(library, content), {
-    onProgress: ignoreProgress,
-    ...options,
-  });
+  return restoreBackup(
+    library,
+    await openTestBackup(library, content, options),
+    {
+      onProgress: ignoreProgress,
+      ...options,
+    },
+  );
 }
 
 /** Builds a ZIP file from strings or bytes by path. An undefined entry is left out. */

@@ -57,7 +57,7 @@ export function ResultStep({result}) {
           {
             icon: 'trash-2',
             title: t('importer.result.trashed', {
-              dayCount: TRASH_RETENTION_DAYS,
+              count: TRASH_RETENTION_DAYS,
             }),
             count: trashedIds.length,
           },

@@ -15,7 +15,7 @@ import {
   PAGE_RECORD_CHECKS,
 } from './record_shapes';
 
-/** `reason` is notBackup, newerVersion or damaged. */
+/** `reason` is notBackup, newerVersion, damaged or otherBackup. */
 class BackupError extends Error {
   constructor(reason, detail) {
     super(`Backup refused (${reason}): ${detail}`);
@@ -77,55 +77,113 @@ function removeInvalidRecords(kind, page) {
   return {records, invalidCount};
 }
 
+const rethrowWithFileName = fileName => error => {
+  throw Object.assign(error, {fileName});
+};
+
+// Every part holds the same folders. Returns {kind, part, pageCount} in restore order.
+const listPageGroups = parts =>
+  PAGE_KINDS.flatMap(kind =>
+    (kind === 'folders' ? parts.slice(0, 1) : parts).map(part => ({
+      kind,
+      part,
+      pageCount: part.manifest.pageCounts[kind],
+    })),
+  );
+
+async function readPage(files, part, kind, index) {
+  const path = getPagePath(kind, index);
+  const page = await readJson(files, `${part.directory}/${path}`);
+  if (!Array.isArray(page)) {
+    throw new BackupError('damaged', `${path} is not an array`);
+  }
+  return removeInvalidRecords(kind, page);
+}
+
 /**
- * Awaits `handlePage({kind, records, invalidCount})` for each page of an
- * extracted backup, in restore order. `records` holds the valid records only.
+ * Awaits `handlePage({kind, part, records, invalidCount, repeatedCount})` for each
+ * page of the extracted `parts`, in restore order. `records` holds the valid records
+ * only. `repeatedCount` is 1 when the page continues the last document of the previous one.
  */
 export async function visitPages(
   files,
-  {directory, manifest},
+  parts,
   handlePage,
   {signal, onProgress},
 ) {
-  const pageCount = PAGE_KINDS.reduce(
-    (sum, kind) => sum + manifest.pageCounts[kind],
-    0,
-  );
+  const groups = listPageGroups(parts);
+  const totalCount = groups.reduce((sum, group) => sum + group.pageCount, 0);
   let visitedCount = 0;
-  for (const kind of PAGE_KINDS) {
-    for (let index = 0; index < manifest.pageCounts[kind]; index++) {
+  let lastDocumentId = null;
+  for (const {kind, part, pageCount} of groups) {
+    for (let index = 0; index < pageCount; index++) {
       throwIfAborted(signal);
-      const page = await readJson(
+      const {records, invalidCount} = await readPage(
         files,
-        `${directory}/${getPagePath(kind, index)}`,
-      );
-      if (!Array.isArray(page)) {
-        throw new BackupError(
-          'damaged',
-          `${getPagePath(kind, index)} is not an array`,
-        );
-      }
-      await handlePage({kind, ...removeInvalidRecords(kind, page)});
-      onProgress(++visitedCount / pageCount);
+        part,
+        kind,
+        index,
+      ).catch(rethrowWithFileName(part.fileName));
+      const repeatedCount = records[0]?.document?.id === lastDocumentId ? 1 : 0;
+      lastDocumentId = records.at(-1)?.document?.id ?? null;
+      await handlePage({kind, part, records, invalidCount, repeatedCount});
+      onProgress(++visitedCount / totalCount);
       await yieldToScreen();
     }
   }
 }
 
-/**
- * Extracts the backup at `source` into `directory` and reads every page, so
- * that a damaged file is refused before anything is written. Returns
- * {directory, manifest, contents}, where `contents` counts what it holds.
- */
-export async function openBackup(
+// Returns the parts in order. Of two copies of a part, one is kept.
+async function extractParts(
   {files, archive},
-  {source, directory, signal, onProgress},
+  {sources, directory, limits, signal},
 ) {
-  await extractArchive(archive, source, directory, {
-    signal,
-    includedPaths: RESTORED_PATHS,
-  });
-  const manifest = await readManifest(files, directory);
+  const partsByNumber = new Map();
+  let createdAt;
+
+  async function extractPart({path, fileName}, partDirectory) {
+    await extractArchive(archive, path, partDirectory, {
+      limits,
+      signal,
+      includedPaths: RESTORED_PATHS,
+    });
+    await files.remove(path);
+    const manifest = await readManifest(files, partDirectory);
+    createdAt ??= manifest.createdAt;
+    if (manifest.createdAt !== createdAt) {
+      throw new BackupError(
+        'otherBackup',
+        `createdAt ${manifest.createdAt} differs from ${createdAt}`,
+      );
+    }
+    const {number, count} = manifest.part ?? {number: 1, count: 1};
+    partsByNumber.set(number, {
+      directory: partDirectory,
+      fileName,
+      manifest,
+      number,
+      count,
+    });
+  }
+
+  for (const [index, source] of sources.entries()) {
+    await extractPart(source, `${directory}/${index}`).catch(
+      rethrowWithFileName(source.fileName),
+    );
+  }
+  return [...partsByNumber.values()].sort(
+    (first, second) => first.number - second.number,
+  );
+}
+
+/**
+ * Extracts `sources`, the {path, fileName} of any parts of one backup, under
+ * `directory`, and removes each once it is extracted. It reads every page, so
+ * that a damaged file is refused, by an error with its `fileName`, before anything
+ * is written. Returns {parts, contents}, where `contents` counts what they hold.
+ */
+export async function openBackup(services, options) {
+  const parts = await extractParts(services, options);
   const contents = {
     documentCount: 0,
     trashedCount: 0,
@@ -135,22 +193,21 @@ export async function openBackup(
     invalidCount: 0,
   };
 
-  function countPage({kind, records, invalidCount}) {
+  function countPage({kind, records, invalidCount, repeatedCount}) {
     contents.invalidCount += invalidCount;
     if (kind !== 'documents') {
       contents[kind === 'folders' ? 'folderCount' : 'linkCount'] +=
         records.length;
       return;
     }
-    for (const {document, attachments} of records) {
+    for (const {document} of records.slice(repeatedCount)) {
       contents[document.deletedAt ? 'trashedCount' : 'documentCount'] += 1;
+    }
+    for (const {attachments} of records) {
       contents.attachmentCount += attachments.length;
     }
   }
 
-  await visitPages(files, {directory, manifest}, countPage, {
-    signal,
-    onProgress,
-  });
-  return {directory, manifest, contents};
+  await visitPages(services.files, parts, countPage, options);
+  return {parts, contents};
 }

@@ -180,6 +180,12 @@ export const PAGE_RECORD_CHECKS = {
 export const isManifest = matchFields({
   version: Number.isInteger,
   createdAt: isTime,
+  part: allowAbsent(
+    matchFields({
+      number: matchRange(1, Infinity),
+      count: matchRange(2, Infinity),
+    }),
+  ),
   pageCounts: matchFields(
     Object.fromEntries(PAGE_KINDS.map(kind => [kind, matchRange(0, Infinity)])),
   ),

@@ -103,10 +103,12 @@ export async function restoreBackup(environment, backup, {signal, onProgress}) {
     missingAttachmentCount: 0,
   };
 
-  async function restorePage({kind, records}) {
+  async function restorePage({kind, part, records, repeatedCount}) {
     if (kind === 'documents') {
-      const counts = await restoreDocumentPage(environment, backup, records);
+      const counts = await restoreDocumentPage(environment, part, records);
       Object.keys(totals).forEach(name => (totals[name] += counts[name]));
+      // A document that spans pages was counted with its first.
+      totals.keptCount -= repeatedCount;
     } else {
       const restoreRecords =
         kind === 'folders' ? restoreFolders : restoreManualLinks;
@@ -118,6 +120,9 @@ export async function restoreBackup(environment, backup, {signal, onProgress}) {
   }
 
   await services.files.makeDirectory(getAttachmentDirectory(services.files));
-  await visitPages(services.files, backup, restorePage, {signal, onProgress});
+  await visitPages(services.files, backup.parts, restorePage, {
+    signal,
+    onProgress,
+  });
   return totals;
 }

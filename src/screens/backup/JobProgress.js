@@ -10,15 +10,21 @@ import {useTheme} from '../../components/hooks/use_theme';
 export const JobProgress = observer(function JobProgress() {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const {stage, fraction, isCancelling, cancelJob} = useStore().backup;
-  const title = t(`backup.stage.${stage}`);
+  const {stage, fraction, part, isCancelling, cancelJob} = useStore().backup;
+  const hasParts = part?.count > 1;
+  const title = hasParts
+    ? t(`backup.parts.stage.${stage}`, {
+        number: part.number,
+        partCount: part.count,
+      })
+    : t(`backup.stage.${stage}`);
   return (
     <EmptyState
       icon={
         ['opening', 'restoring'].includes(stage) ? 'archive-restore' : 'archive'
       }
       title={title}
-      message={t('backup.keepOpen')}>
+      message={t(hasParts ? 'backup.parts.progress' : 'backup.keepOpen')}>
       <ProgressBar fraction={fraction} label={title} style={styles.bar} />
       {/* Compression and extraction report no progress. */}
       <ActivityIndicator aria-hidden color={colors.accent} />

@@ -4,10 +4,10 @@ import {formatFileSize} from '../../i18n/formatting';
 import {isStorageFullError} from '../../utils/errors';
 import {MAX_ARCHIVE_BYTES, MAX_ARCHIVE_ENTRIES} from '../../utils/limits';
 
-const getLimits = () => ({
-  size: formatFileSize(MAX_ARCHIVE_BYTES),
-  entryCount: MAX_ARCHIVE_ENTRIES,
-});
+const describeFailedStage = (t, {stage, error: {fileName}}) =>
+  stage === 'opening' && fileName
+    ? t('backup.failed.file', {fileName})
+    : t(`backup.failed.${stage}`);
 
 function describeFailure(t, {stage, error}) {
   if (isStorageFullError(error)) {
@@ -15,7 +15,10 @@ function describeFailure(t, {stage, error}) {
   }
   return stage === 'restoring'
     ? t('backup.restoreIncomplete')
-    : t(`backup.reason.${error.reason ?? 'unknown'}`, getLimits());
+    : t(`backup.reason.${error.reason ?? 'unknown'}`, {
+        size: formatFileSize(MAX_ARCHIVE_BYTES),
+        entryCount: MAX_ARCHIVE_ENTRIES,
+      });
 }
 
 const BANNER_BUILDERS = {
@@ -26,7 +29,7 @@ const BANNER_BUILDERS = {
       sizeBytes,
       missingAttachmentCount,
       hasUnsavedChanges,
-      exceededLimit,
+      partCount,
     },
   ) => [
     {
@@ -38,17 +41,28 @@ const BANNER_BUILDERS = {
         size: formatFileSize(sizeBytes),
       }),
     },
+    partCount > 1 && {
+      icon: 'archive',
+      title: t('backup.parts.saved', {count: partCount}),
+      message: t('backup.parts.explanation'),
+    },
     missingAttachmentCount > 0 && {
       title: t('backup.missingOnDevice', {count: missingAttachmentCount}),
     },
     hasUnsavedChanges && {title: t('exporter.unsavedChanges')},
-    exceededLimit && {
-      tone: 'danger',
-      title: t('backup.tooLargeToRestore', getLimits()),
-    },
   ],
   notSaved: t => [
     {title: t('backup.notSaved'), message: t('backup.notSavedDetail')},
+  ],
+  partlySaved: (t, {part}) => [
+    {
+      tone: 'danger',
+      title: t('backup.parts.partlySaved'),
+      message: t('backup.parts.partlySavedDetail', {
+        number: part.number,
+        partCount: part.count,
+      }),
+    },
   ],
   restoreCancelled: t => [
     {
@@ -59,7 +73,7 @@ const BANNER_BUILDERS = {
   failed: (t, outcome) => [
     {
       tone: 'danger',
-      title: t(`backup.failed.${outcome.stage}`),
+      title: describeFailedStage(t, outcome),
       message: describeFailure(t, outcome),
     },
   ],

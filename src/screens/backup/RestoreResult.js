@@ -7,6 +7,7 @@ import {StepHeading} from '../../components/controls/step_heading';
 import {useStore} from '../../components/hooks/use_store';
 import {showTab} from '../../components/layout/navigation_ref';
 import {CountRows} from './CountRows';
+import {hasOtherParts, OtherPartsBanner} from './OtherPartsBanner';
 
 const ICONS = {
   addedCount: 'file-plus',
@@ -18,10 +19,15 @@ export function RestoreResult() {
   const {t} = useTranslation();
   const {backup} = useStore();
   const {outcome} = backup;
-  const {invalidCount, missingAttachmentCount} = outcome;
+  const {parts, invalidCount, missingAttachmentCount} = outcome;
+  const isPartial = hasOtherParts(parts);
   return (
     <>
-      <StepHeading icon="circle-check" title={t('backup.restored.title')} />
+      <StepHeading
+        icon="circle-check"
+        title={t(isPartial ? 'backup.parts.restored' : 'backup.restored.title')}
+      />
+      <OtherPartsBanner parts={parts} />
       <CountRows counts={outcome} icons={ICONS} keyPrefix="backup.restored" />
       {invalidCount > 0 && (
         <Banner title={t('backup.invalidItems', {count: invalidCount})} />
@@ -32,7 +38,14 @@ export function RestoreResult() {
         />
       )}
       <ButtonStack style={styles.buttons}>
+        {isPartial && (
+          <Button
+            label={t('backup.parts.restoreOthers')}
+            onPress={() => backup.chooseBackup()}
+          />
+        )}
         <Button
+          variant={isPartial ? 'secondary' : 'primary'}
           label={t('backup.restored.openLibrary')}
           onPress={() => showTab('Library')}
         />

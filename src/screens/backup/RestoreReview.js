@@ -10,6 +10,7 @@ import {ToggleRow} from '../../components/controls/toggle_row';
 import {useStore} from '../../components/hooks/use_store';
 import {formatDate} from '../../i18n/formatting';
 import {CountRows} from './CountRows';
+import {OtherPartsBanner} from './OtherPartsBanner';
 
 const ICONS = {
   documentCount: 'file-text',
@@ -22,7 +23,8 @@ const ICONS = {
 export function RestoreReview() {
   const {t} = useTranslation();
   const {backup} = useStore();
-  const {manifest, contents, isLibraryEmpty} = backup.openedBackup;
+  const {parts, contents, isLibraryEmpty} = backup.openedBackup;
+  const [{manifest}] = parts;
   const [includesProfile, setIncludesProfile] = useState(isLibraryEmpty);
   return (
     <>
@@ -33,6 +35,7 @@ export function RestoreReview() {
         })}
         message={t('backup.review.message')}
       />
+      <OtherPartsBanner parts={parts} />
       {contents.invalidCount > 0 && (
         <Banner
           title={t('backup.invalidItems', {count: contents.invalidCount})}

@@ -18,7 +18,7 @@ export function getBackupProfile(settings, files) {
   };
 }
 
-/** Applies the profile of an opened backup. A field with an unknown value keeps its current one. */
+/** Applies the profile of an extracted part. A field with an unknown value keeps its current one. */
 export async function restoreProfile(
   settings,
   files,

@@ -13,13 +13,13 @@ export const DOCUMENT_ID = 'trip';
 function addDocumentHelpers(device) {
   const readDocument = () =>
     device.database.read(reader => loadDocument(reader, DOCUMENT_ID));
-  const save = drafts =>
+  const saveDocumentDrafts = drafts =>
     device.write(transaction =>
       saveDrafts(transaction, {documentId: DOCUMENT_ID, ...drafts}),
     );
   async function saveBlock(index, buildDraft) {
     const base = (await readDocument()).blocks[index];
-    await save({blocks: [{base, draft: buildDraft(base)}]});
+    await saveDocumentDrafts({blocks: [{base, draft: buildDraft(base)}]});
   }
   return {
     ...device,
@@ -35,7 +35,7 @@ function addDocumentHelpers(device) {
       saveBlock(index, base => ({...base, sortKey})),
     deleteBlock: index => saveBlock(index, () => null),
     addBlock: (type, content) =>
-      save({
+      saveDocumentDrafts({
         blocks: [
           {
             base: null,
@@ -49,7 +49,7 @@ function addDocumentHelpers(device) {
         ],
       }),
     editTitle: async draft =>
-      save({title: {base: (await readDocument()).title, draft}}),
+      saveDocumentDrafts({title: {base: (await readDocument()).title, draft}}),
     async purge() {
       const attachments = await device.write(transaction =>
         purgeDocuments(transaction, [DOCUMENT_ID]),
