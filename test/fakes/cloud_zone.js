@@ -4,10 +4,11 @@ const getStoredBytes = stored =>
   stored ? stored.payload.length + (stored.assetBase64?.length ?? 0) : 0;
 
 /** One CloudKit record zone: the latest version of each record, in the order of change. */
-function createCloudZone(zoneId) {
-  const records = new Map();
-  // The id at index n made change n + 1. An entry is null once a later change replaces it.
-  const changeLog = [];
+function createCloudZone(zoneId, createMap) {
+  const records = createMap();
+  // Maps a change number, from 1, to the id of its record, until a later change replaces it.
+  const changeLog = createMap();
+  let changeCount = 0;
   let cursorGeneration = 0;
   let usedBytes = 0;
 
@@ -40,15 +41,17 @@ function createCloudZone(zoneId) {
       }
       usedBytes += addedBytes;
       if (previous) {
-        changeLog[previous.changeNumber - 1] = null;
+        changeLog.delete(previous.changeNumber);
       }
-      const changeNumber = changeLog.push(id);
+      changeCount += 1;
+      const newTag = `${zoneId}-${changeCount}`;
+      changeLog.set(changeCount, id);
       records.set(id, {
         ...record,
-        changeNumber,
-        serverTag: `${zoneId}-${changeNumber}`,
+        changeNumber: changeCount,
+        serverTag: newTag,
       });
-      return {id, status: 'saved', serverTag: records.get(id).serverTag};
+      return {id, status: 'saved', serverTag: newTag};
     },
 
     /** Returns a page of changes. CloudKit promises no order, so each page is reversed. */
@@ -57,10 +60,10 @@ function createCloudZone(zoneId) {
       const changes = [];
       for (
         ;
-        changeNumber < changeLog.length && changes.length < pageSize;
+        changeNumber < changeCount && changes.length < pageSize;
         changeNumber += 1
       ) {
-        const stored = records.get(changeLog[changeNumber]);
+        const stored = records.get(changeLog.get(changeNumber + 1));
         if (stored) {
           changes.unshift(stored);
         }
@@ -68,14 +71,17 @@ function createCloudZone(zoneId) {
       return {
         changes,
         cursor: `${zoneId}/${cursorGeneration}/${changeNumber}`,
-        hasMore: changeNumber < changeLog.length,
+        hasMore: changeNumber < changeCount,
       };
     },
   };
 }
 
-/** The iCloud service that fake devices share. Tests can change its limits at any time. */
-export function createFakeCloud(limits) {
+/**
+ * The iCloud service that fake devices share. Tests can change its limits at any
+ * time. `createMap` returns the key-value storage for the data of a zone.
+ */
+export function createFakeCloud({createMap = () => new Map(), ...limits} = {}) {
   const zonesByAccount = new Map();
   let zoneCount = 0;
   return {
@@ -90,7 +96,10 @@ export function createFakeCloud(limits) {
     openZone(accountId) {
       if (!zonesByAccount.has(accountId)) {
         zoneCount += 1;
-        zonesByAccount.set(accountId, createCloudZone(`zone${zoneCount}`));
+        zonesByAccount.set(
+          accountId,
+          createCloudZone(`zone${zoneCount}`, createMap),
+        );
       }
       return zonesByAccount.get(accountId);
     },
