@@ -1,8 +1,11 @@
 // Merges the records of a backup into the library. Nothing here deletes a record.
-import {indexById} from '../utils/collections';
+import {indexById, splitIntoBatches} from '../utils/collections';
 import {getPurgeCutoff} from '../utils/trash_retention';
 import {getRecords, saveRecords, selectRecords} from './records';
 import {JSON_LIST} from './sql';
+
+// Encoding the blocks of a long document at once would delay touches.
+const BLOCK_BATCH_SIZE = 1000;
 
 const getStoredRecords = async (reader, type, records) =>
   indexById(
@@ -154,7 +157,9 @@ export async function restoreBundles(
     'document',
     merges.flatMap(merge => merge.document ?? []),
   );
-  await saveRecords(transaction, 'block', blocks);
+  for (const batch of splitIntoBatches(blocks, BLOCK_BATCH_SIZE)) {
+    await saveRecords(transaction, 'block', batch);
+  }
   await saveNewerRecords(transaction, 'attachment', attachments);
   await saveNewerRecords(
     transaction,

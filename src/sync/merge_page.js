@@ -1,5 +1,6 @@
 import {saveRecords} from '../database/records';
 import {
+  filterUnseenRecords,
   getSyncRecords,
   saveSyncRecords,
   setInitialBase,
@@ -107,19 +108,18 @@ async function saveLosingBody(transaction, {syncRecord, fields, losingBody}) {
  * The blocks and titles in `focusedIds` hold a caret, and win their conflicts.
  */
 export async function mergePage(transaction, remoteRecords, focusedIds) {
-  const syncRecords = indexById(
-    await getSyncRecords(
-      transaction,
-      remoteRecords.map(remote => remote.id),
-    ),
-  );
-  const changedRecords = remoteRecords.filter(
-    ({id, serverTag}) => syncRecords.get(id)?.serverTag !== serverTag,
-  );
+  // A pull also returns what this device pushed.
+  const changedRecords = await filterUnseenRecords(transaction, remoteRecords);
   if (changedRecords.length === 0) {
     return;
   }
 
+  const syncRecords = indexById(
+    await getSyncRecords(
+      transaction,
+      changedRecords.map(remote => remote.id),
+    ),
+  );
   const storedRecords = await getRecordsById(transaction, changedRecords);
   const results = changedRecords.map(remote =>
     mergeRemoteRecord(remote, {

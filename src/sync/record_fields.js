@@ -5,17 +5,20 @@ import {groupItems} from '../utils/collections';
 /** The version of the record format. A device pauses at a record with a higher one. */
 export const RECORD_SCHEMA_VERSION = 1;
 
-// Each device derives the localPath of an attachment itself.
-const getSyncedKeys = type =>
-  RECORD_TYPES[type].syncedFields.filter(key => key !== 'localPath');
-
 /** Returns the fields of `record` that sync, or null for no record. */
-export const getSyncedFields = (type, record) =>
-  record
-    ? Object.fromEntries(
-        getSyncedKeys(type).map(key => [key, record[key] ?? null]),
-      )
-    : null;
+export function getSyncedFields(type, record) {
+  if (!record) {
+    return null;
+  }
+  const fields = {};
+  for (const key of RECORD_TYPES[type].syncedFields) {
+    // Each device derives the localPath of an attachment itself.
+    if (key !== 'localPath') {
+      fields[key] = record[key] ?? null;
+    }
+  }
+  return fields;
+}
 
 /** Returns a Map from id to stored record for `references`, which are `{id, type}`. */
 export async function getRecordsById(reader, references) {

@@ -1,3 +1,4 @@
+import {runWithSmallCheckpoints} from '../database/sync_checkpoints';
 import {getSyncState, updateSyncState} from '../database/sync_state';
 import {SyncError} from '../utils/sync_error';
 import {pullChanges} from './pull_changes';
@@ -41,7 +42,9 @@ async function exchangeChanges(context, accountId) {
  */
 export async function runSyncCycle(context) {
   const accountId = await checkAccount(context);
-  const error = await exchangeChanges(context, accountId);
+  const error = await runWithSmallCheckpoints(context.database, () =>
+    exchangeChanges(context, accountId),
+  );
   await removeTransferFiles(context.files);
   if (error) {
     throw error;

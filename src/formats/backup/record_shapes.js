@@ -24,11 +24,11 @@ const allowAbsent = isValid => value =>
   value === null || value === undefined || isValid(value);
 
 function matchFields(shape) {
-  const entries = Object.entries(shape);
+  const names = Object.keys(shape);
   return value =>
     typeof value === 'object' &&
     value !== null &&
-    entries.every(([name, isValid]) => isValid(value[name]));
+    names.every(name => shape[name](value[name]));
 }
 
 const isId = matchPattern(/^[\w-]{1,100}$/);
