@@ -1,7 +1,7 @@
 import {getEnv, types} from 'mobx-state-tree';
 import {openDatabase} from '../database/database';
 import {discardUntouchedDocuments} from '../database/documents';
-import {createTimeOrderedId} from '../utils/ids';
+import {createIdGenerator} from '../utils/ids';
 import {AttachmentsStore} from './AttachmentsStore';
 import {BackupStore} from './BackupStore';
 import {BillingStore} from './BillingStore';
@@ -87,8 +87,7 @@ const RootStore = types
 /** Opens the database and loads what the first screen needs. */
 export async function createRootStore(services) {
   const database = await openDatabase(await services.openDatabase(), {
-    createId: () =>
-      createTimeOrderedId(services.crypto.createUuid(), Date.now()),
+    createId: createIdGenerator(services.crypto.createUuid),
   });
   const store = RootStore.create({}, {services, database});
   try {

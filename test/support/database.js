@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import path from 'node:path';
 import {openDatabase} from '../../src/database/database';
 import {createDocuments} from '../../src/database/documents';
-import {createTimeOrderedId} from '../../src/utils/ids';
+import {createIdGenerator} from '../../src/utils/ids';
 import {openSqliteDriver} from '../fakes/sqlite_driver';
 import {createTemporaryDirectory, registerCleanup} from './cleanup';
 
@@ -12,7 +12,7 @@ export async function openTestDatabase(options) {
     path.join(createTemporaryDirectory(), 'test.sqlite'),
   );
   const database = await openDatabase(driver, {
-    createId: () => createTimeOrderedId(randomUUID(), Date.now()),
+    createId: createIdGenerator(randomUUID),
     ...options,
   });
   registerCleanup(() => database.close());
