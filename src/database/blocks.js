@@ -1,17 +1,13 @@
 import {compareBlocks} from '../utils/block_types';
 
-/**
- * Returns a document's blocks in order, cleared checklist items included. They
- * cross from SQLite as one JSON value, which is about twice as fast as rows.
- */
-export async function getBlocks(reader, documentId) {
-  const {blocksJson} = await reader.getFirst(
-    `SELECT json_group_array(json_array(id, sortKey, type, json(content), updatedAt)) AS blocksJson
-     FROM blocks WHERE documentId = ?`,
-    [documentId],
-  );
-  return JSON.parse(blocksJson)
-    .map(([id, sortKey, type, content, updatedAt]) => ({
+// Blocks cross from SQLite as one JSON text, which is about twice as fast as
+// rows. `content` is JSON already, and is appended without being parsed.
+const BLOCKS_JSON = `group_concat(concat(
+  '[', json_array(id, sortKey, type, updatedAt), ',', content, ']'))`;
+
+const decodeBlocks = (blocksJson, documentId) =>
+  JSON.parse(`[${blocksJson ?? ''}]`)
+    .map(([[id, sortKey, type, updatedAt], content]) => ({
       id,
       documentId,
       sortKey,
@@ -20,4 +16,36 @@ export async function getBlocks(reader, documentId) {
       updatedAt,
     }))
     .sort(compareBlocks);
+
+/** Returns a document's blocks in order, cleared checklist items included. */
+export async function getBlocks(reader, documentId) {
+  const {blocksJson} = await reader.getFirst(
+    `SELECT ${BLOCKS_JSON} AS blocksJson FROM blocks WHERE documentId = ?`,
+    [documentId],
+  );
+  return decodeBlocks(blocksJson, documentId);
+}
+
+/**
+ * Returns what the editor shows, {id, title, deletedAt, blocks}, or null
+ * when the document does not exist. With `blockLimit` it has only the first blocks.
+ */
+export async function loadDocumentContent(reader, id, {blockLimit} = {}) {
+  const blocks = 'blocks WHERE documentId = documents.id';
+  const source = blockLimit
+    ? `(SELECT * FROM ${blocks} ORDER BY sortKey, id LIMIT ${blockLimit})`
+    : blocks;
+  const row = await reader.getFirst(
+    `SELECT title, deletedAt, (SELECT ${BLOCKS_JSON} FROM ${source}) AS blocksJson
+     FROM documents WHERE id = ?`,
+    [id],
+  );
+  return (
+    row && {
+      id,
+      title: row.title,
+      deletedAt: row.deletedAt,
+      blocks: decodeBlocks(row.blocksJson, id),
+    }
+  );
 }

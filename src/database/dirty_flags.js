@@ -12,7 +12,8 @@ export function markRecordsDirty(transaction, type, records) {
     `INSERT INTO syncRecords (id, type, documentId, isDirty)
      SELECT id, ?, ${DOCUMENT_ID_COLUMNS[type] ?? 'documentId'}, 1
      FROM ${RECORD_TYPES[type].table} WHERE id IN ${JSON_LIST}
-     ON CONFLICT (id) DO UPDATE SET isDirty = 1, isPurged = 0, documentId = excluded.documentId`,
+     ON CONFLICT (id) DO UPDATE SET isDirty = 1, isPurged = 0, documentId = excluded.documentId
+     WHERE (isDirty, isPurged, documentId) IS NOT (1, 0, excluded.documentId)`,
     [type, encodeIds(records)],
   );
 }

@@ -14,7 +14,8 @@ export class DocumentLimitError extends Error {
 /** Counts what the free limit counts: every document outside Trash, importing or not. */
 export async function countActiveDocuments(reader) {
   const {count} = await reader.getFirst(
-    'SELECT count(*) AS count FROM documents WHERE deletedAt IS NULL',
+    `SELECT (SELECT coalesce(sum(documentCount), 0) FROM folderCounts) + count(*) AS count
+     FROM documents WHERE importId IS NOT NULL AND deletedAt IS NULL`,
   );
   return count;
 }

@@ -28,6 +28,13 @@ export const listRecentDocuments = reader =>
   selectDocumentRows(
     reader,
     `SELECT ${DOCUMENT_ROW_COLUMNS}, ${DOCUMENT_COUNT_COLUMNS} FROM documents
-     WHERE ${VISIBLE_DOCUMENT}
-     ORDER BY coalesce(openedAt, 0) DESC, updatedAt DESC LIMIT ${RECENT_COUNT}`,
+     WHERE rowId IN (
+       SELECT rowId FROM (
+         SELECT rowId FROM documents WHERE ${VISIBLE_DOCUMENT} AND openedAt IS NOT NULL
+         ORDER BY openedAt DESC, updatedAt DESC LIMIT ${RECENT_COUNT}
+       ) UNION ALL SELECT rowId FROM (
+         SELECT rowId FROM documents WHERE ${VISIBLE_DOCUMENT}
+         ORDER BY updatedAt DESC LIMIT ${RECENT_COUNT}
+       )
+     ) ORDER BY openedAt DESC, updatedAt DESC LIMIT ${RECENT_COUNT}`,
   );

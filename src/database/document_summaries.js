@@ -16,52 +16,59 @@ const ILLUSTRATED_TYPES = new Set([
   'formula',
 ]);
 
-function getLine([type, text]) {
+export const SUMMARY_COLUMNS = [
+  'displayTitle',
+  'titleSortKey',
+  'preview',
+  'leadingType',
+];
+
+const isSummarized = ({type, content}) =>
+  !content.cleared && !(type === 'paragraph' && content.text === '');
+
+function getLine({type, content}) {
+  const text = truncateText(content.text ?? '', LEADING_TEXT_LENGTH);
   return type === 'formula'
     ? ''
-    : getBlockPlainText({type, content: {text: text ?? ''}})
-        .replace(/\s+/g, ' ')
-        .trim();
+    : getBlockPlainText({type, content: {text}}).replace(/\s+/g, ' ').trim();
 }
 
-function buildSummary({title, leadingBlocks}) {
-  const blocks = JSON.parse(leadingBlocks);
+/** Returns the SUMMARY_COLUMNS of a document that starts with `blocks`. */
+export function buildSummary(title, blocks) {
+  const leadingBlocks = blocks
+    .filter(isSummarized)
+    .slice(0, LEADING_BLOCK_COUNT);
   let displayTitle = title.trim();
   let preview = '';
   let separator = '';
-  for (const block of blocks) {
+  for (const block of leadingBlocks) {
     const line = preview.length < MAX_PREVIEW_LENGTH ? getLine(block) : '';
     if (line && !displayTitle) {
       displayTitle = truncateText(line, MAX_PREVIEW_LENGTH);
     } else if (line) {
       preview += separator + line;
-      separator = LIST_TYPES.has(block[0]) ? ', ' : ' · ';
+      separator = LIST_TYPES.has(block.type) ? ', ' : ' · ';
     }
   }
   return {
     displayTitle,
+    titleSortKey: buildTitleSortKey(displayTitle),
     preview: truncateText(preview, MAX_PREVIEW_LENGTH),
     leadingType:
-      blocks.find(([type]) => ILLUSTRATED_TYPES.has(type))?.[0] ?? null,
+      leadingBlocks.find(({type}) => ILLUSTRATED_TYPES.has(type))?.type ?? null,
   };
 }
 
 function buildUpdates(rows) {
   const updates = [];
   for (const row of rows) {
-    const {displayTitle, preview, leadingType} = buildSummary(row);
-    if (
-      displayTitle !== row.displayTitle ||
-      preview !== row.preview ||
-      leadingType !== row.leadingType
-    ) {
-      updates.push([
-        row.id,
-        displayTitle,
-        buildTitleSortKey(displayTitle),
-        preview,
-        leadingType,
-      ]);
+    const blocks = JSON.parse(row.leadingBlocks).map(([type, text]) => ({
+      type,
+      content: {text},
+    }));
+    const summary = buildSummary(row.title, blocks);
+    if (SUMMARY_COLUMNS.some(column => summary[column] !== row[column])) {
+      updates.push([row.id, ...SUMMARY_COLUMNS.map(column => summary[column])]);
     }
   }
   return updates;
@@ -72,8 +79,9 @@ export async function refreshDocumentSummaries(transaction) {
   if (transaction.staleSummaryIds.size === 0) {
     return;
   }
+  // The subquery reads only what buildSummary uses.
   const rows = await transaction.getAll(
-    `SELECT id, title, displayTitle, preview, leadingType, (
+    `SELECT id, title, ${SUMMARY_COLUMNS.join(',')}, (
        SELECT json_group_array(json_array(type, substr(text, 1, ${LEADING_TEXT_LENGTH})))
        FROM (
          SELECT type, content ->> 'text' AS text FROM blocks

@@ -5,6 +5,7 @@ import {
   deleteRecords,
   getRecord,
   getRecords,
+  insertDocuments,
   saveRecords,
   touchDocument,
 } from './records';
@@ -21,6 +22,7 @@ export async function loadDocument(reader, id) {
 /**
  * Creates documents within the free limit and returns them. A draft holds any
  * document fields, and optionally `blocks` as [{type, content, id?}] in order.
+ * A given id must be new.
  */
 export async function createDocuments(transaction, drafts, {isSubscribed}) {
   await assertDocumentCapacity(transaction, {
@@ -51,8 +53,7 @@ export async function createDocuments(transaction, drafts, {isSubscribed}) {
     );
     documents.push(document);
   }
-  await saveRecords(transaction, 'document', documents);
-  await saveRecords(transaction, 'block', blockRecords);
+  await insertDocuments(transaction, documents, blockRecords);
   return documents;
 }
 

@@ -81,8 +81,8 @@ export const getDocumentPosition = (reader, id) =>
 /** Lists {folderId, documentCount} for each stored `folderId`, null included. */
 export const countDocumentsByFolder = reader =>
   reader.getAll(
-    `SELECT folderId, count(*) AS documentCount FROM documents
-     WHERE ${VISIBLE_DOCUMENT} GROUP BY folderId`,
+    `SELECT nullif(folderId, '') AS folderId, documentCount FROM folderCounts
+     WHERE documentCount > 0`,
   );
 
 /** Moves documents to `folderId`. Returns their previous {id, folderId}, for Undo. */

@@ -86,22 +86,15 @@ const deleteOccurrences = (transaction, blockIds) =>
     [JSON.stringify(blockIds)],
   );
 
-export async function indexTextLinks(transaction, blocks) {
-  if (blocks.length === 0) {
-    return;
+// `removed` holds the {documentId, url} of the occurrences that `blocks` replace.
+async function addOccurrences(transaction, blocks, removed) {
+  const added = [];
+  for (const block of blocks) {
+    for (const {url, title} of collectBlockLinks(block)) {
+      const {id: blockId, documentId, updatedAt} = block;
+      added.push({url, title, blockId, documentId, updatedAt});
+    }
   }
-  const removed = await deleteOccurrences(
-    transaction,
-    blocks.map(block => block.id),
-  );
-  const added = blocks.flatMap(block =>
-    collectBlockLinks(block).map(link => ({
-      ...link,
-      blockId: block.id,
-      documentId: block.documentId,
-      updatedAt: block.updatedAt,
-    })),
-  );
   await insertRows(transaction, {
     table: 'linkOccurrences',
     columns: ['blockId', 'url', 'documentId', 'title'],
@@ -117,6 +110,17 @@ export async function indexTextLinks(transaction, blocks) {
     [...removed, ...added].map(link => [getCollectedEntryId(link), link]),
   );
   await refreshCollectedEntries(transaction, [...changes.values()]);
+}
+
+export const indexNewTextLinks = (transaction, blocks) =>
+  addOccurrences(transaction, blocks, []);
+
+export async function indexTextLinks(transaction, blocks) {
+  if (blocks.length > 0) {
+    const blockIds = blocks.map(block => block.id);
+    const removed = await deleteOccurrences(transaction, blockIds);
+    await addOccurrences(transaction, blocks, removed);
+  }
 }
 
 export async function unindexTextLinks(transaction, blockIds) {

@@ -7,6 +7,7 @@ import searchIndex from './migrations/006_search_index';
 import attachmentOrphans from './migrations/007_attachment_orphans';
 import purgedTitles from './migrations/008_purged_titles';
 import composerDrafts from './migrations/009_composer_drafts';
+import documentCounts from './migrations/010_document_counts';
 
 const MIGRATIONS = [
   records,
@@ -18,6 +19,7 @@ const MIGRATIONS = [
   attachmentOrphans,
   purgedTitles,
   composerDrafts,
+  documentCounts,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -1,15 +1,18 @@
 // The one write path. Each function updates the rows, their sync flags and the
 // derived tables in the caller's transaction.
-import {indexById} from '../utils/collections';
+import {groupItems, indexById} from '../utils/collections';
+import {buildSummary, SUMMARY_COLUMNS} from './document_summaries';
 import {replaceDocumentTags} from './document_tags';
 import {markRecordsDeleted, markRecordsDirty} from './dirty_flags';
 import {
   indexLinkRecords,
+  indexNewTextLinks,
   indexTextLinks,
   unindexLinkRecords,
   unindexTextLinks,
 } from './link_index';
 import {decodeRecord, getRecordFields, RECORD_TYPES} from './record_types';
+import {markBlockChunksStale} from './search_index';
 import {buildUpsertClause, insertRows, JSON_LIST} from './sql';
 
 // A record from sync or a backup lacks these, and must not reset them.
@@ -35,9 +38,13 @@ export async function getRecord(reader, type, id) {
   return record ?? null;
 }
 
-function upsertRows(transaction, type, records) {
+function upsertRows(transaction, type, records, extraColumns = []) {
   const {table, encode, derivedColumns = []} = RECORD_TYPES[type];
-  const columns = [...getRecordFields(type), ...derivedColumns];
+  const columns = [
+    ...getRecordFields(type),
+    ...derivedColumns,
+    ...extraColumns,
+  ];
   return insertRows(transaction, {
     table,
     columns,
@@ -57,6 +64,14 @@ const isRefiled = (document, stored) =>
   stored.folderId !== (document.folderId ?? null) ||
   stored.deletedAt !== (document.deletedAt ?? null);
 
+const getTitleBlock = ({id, title, updatedAt}) => ({
+  id,
+  documentId: id,
+  type: 'title',
+  content: {text: title},
+  updatedAt,
+});
+
 async function saveDocuments(transaction, documents) {
   const ids = documents.map(document => document.id);
   const stored = indexById(await getRecords(transaction, 'document', ids));
@@ -71,16 +86,7 @@ async function saveDocuments(transaction, documents) {
     ({id, title}) => stored.get(id)?.title !== title,
   );
   retitled.forEach(({id}) => transaction.staleSummaryIds.add(id));
-  await indexTextLinks(
-    transaction,
-    retitled.map(({id, title, updatedAt}) => ({
-      id,
-      documentId: id,
-      type: 'title',
-      content: {text: title},
-      updatedAt,
-    })),
-  );
+  await indexTextLinks(transaction, retitled.map(getTitleBlock));
   await replaceDocumentTags(
     transaction,
     documents.filter(
@@ -92,6 +98,10 @@ async function saveDocuments(transaction, documents) {
 
 async function saveBlocks(transaction, blocks) {
   await upsertRows(transaction, 'block', blocks);
+  await markBlockChunksStale(
+    transaction,
+    blocks.map(block => block.id),
+  );
   blocks.forEach(block => transaction.staleSummaryIds.add(block.documentId));
   await indexTextLinks(transaction, blocks);
 }
@@ -135,6 +145,44 @@ export async function saveRecords(
   reportChange(transaction, type, records);
 }
 
+/**
+ * Saves `documents` and all their `blocks`, in order, under ids that were never
+ * stored. Unlike saveRecords it has nothing to read back or to replace.
+ */
+export async function insertDocuments(transaction, documents, blocks) {
+  if (documents.length === 0) {
+    return;
+  }
+  const blocksByDocument = groupItems(blocks, block => block.documentId);
+  const summarizedDocuments = documents.map(document => ({
+    ...document,
+    ...buildSummary(document.title, blocksByDocument.get(document.id) ?? []),
+  }));
+  // Blocks come first, because inserting a document marks its chunks stale.
+  await upsertRows(transaction, 'block', blocks);
+  await upsertRows(
+    transaction,
+    'document',
+    summarizedDocuments,
+    SUMMARY_COLUMNS,
+  );
+  await replaceDocumentTags(
+    transaction,
+    documents.filter(({tags}) => tags.length > 0),
+  );
+  await indexNewTextLinks(
+    transaction,
+    documents.map(getTitleBlock).concat(blocks),
+  );
+  await markRecordsDirty(transaction, 'document', documents);
+  reportChange(transaction, 'document', documents);
+  transaction.topics.add('filing');
+  if (blocks.length > 0) {
+    await markRecordsDirty(transaction, 'block', blocks);
+    transaction.topics.add('block');
+  }
+}
+
 /** Stamps an edit to a document's blocks, without rewriting its other fields. */
 export async function touchDocument(transaction, id) {
   await transaction.run(
@@ -154,6 +202,9 @@ export async function deleteRecords(
 ) {
   if (ids.length === 0) {
     return [];
+  }
+  if (type === 'block') {
+    await markBlockChunksStale(transaction, ids);
   }
   const rows = await transaction.getAll(
     `DELETE FROM ${RECORD_TYPES[type].table} WHERE id IN ${JSON_LIST}

@@ -6,7 +6,6 @@ import {
   highlightMatches,
 } from '../utils/search_highlights';
 import {parseQuery} from '../utils/search_text';
-import {DOCUMENT_ROW_COLUMNS, selectDocumentRows} from './document_rows';
 import {getRecords} from './records';
 import {updateSearchIndex} from './search_index';
 import {JSON_LIST, VISIBLE_DOCUMENT} from './sql';
@@ -18,18 +17,20 @@ const TITLE_MATCHES = 'SELECT rowid FROM titleSearch WHERE titleSearch MATCH ?';
 const CHUNK_MATCHES = 'SELECT rowid / 256 FROM search WHERE search MATCH ?';
 
 // The inner query sorts row ids, so that only the rows returned are read in full.
-const selectLatestMatches = (reader, matches, params, limit) =>
-  selectDocumentRows(
-    reader,
-    `SELECT ${DOCUMENT_ROW_COLUMNS} FROM documents WHERE rowId IN (
-       SELECT rowId FROM documents WHERE rowId IN (${matches}) AND ${VISIBLE_DOCUMENT}
+async function selectLatestMatches(reader, matches, params, limit) {
+  const rows = await reader.getAll(
+    `SELECT id, displayTitle, preview, folderId, tags, updatedAt FROM documents WHERE rowId IN (
+       SELECT rowId FROM documents INDEXED BY documentDates
+       WHERE rowId IN (${matches}) AND ${VISIBLE_DOCUMENT}
        ORDER BY updatedAt DESC, rowId LIMIT ?
      ) ORDER BY updatedAt DESC, rowId`,
     [...params, limit],
   );
+  return rows.map(row => Object.assign(row, {tags: JSON.parse(row.tags)}));
+}
 
 /**
- * Returns up to `limit` document rows that hold every term of `query`: those
+ * Returns up to `limit` documents that hold every term of `query`: those
  * whose title holds them all, then the others, each by latest update.
  */
 export async function searchDocuments(database, query, {limit}) {

@@ -20,6 +20,16 @@ const INDEX_TITLES = `
   SELECT value / 256, searchTitle
   FROM json_each(?) LEFT JOIN documents ON documents.rowId = value / 256`;
 
+/** Marks the chunks of stored blocks: after saving them, and before deleting them. */
+export const markBlockChunksStale = (transaction, blockIds) =>
+  transaction.run(
+    `INSERT OR IGNORE INTO staleSearchChunks
+     SELECT documents.rowId * 256 + searchChunkIndex
+     FROM blocks CROSS JOIN documents ON documents.id = documentId
+     WHERE blocks.id IN ${JSON_LIST}`,
+    [JSON.stringify(blockIds)],
+  );
+
 async function indexChunks(transaction, chunkIds) {
   const titleChunkIds = chunkIds.filter(id => id % 256 === 0);
   await transaction.run(INDEX_CHUNKS, [JSON.stringify(chunkIds)]);

@@ -23,7 +23,8 @@ export async function insertRows(
     await transaction.run(
       `INSERT INTO ${table} (${columns.join(',')})
        VALUES ${new Array(batch.length).fill(placeholder).join(',')} ${onConflict}`,
-      batch.flat(),
+      // Several times faster than batch.flat().
+      [].concat(...batch),
     );
   }
 }

@@ -5,12 +5,11 @@ import {JSON_LIST} from './sql';
 /** Lists the tags of visible documents as {tagKey, name, documentCount}, most used first. */
 export const listTags = reader =>
   reader.getAll(
-    `SELECT tagKey, count(*) AS documentCount, (
-       SELECT name FROM documentTags WHERE tagKey = counted.tagKey AND isVisible = 1
+    `SELECT tagKey, documentCount, (
+       SELECT name FROM documentTags WHERE tagKey = tagCounts.tagKey AND isVisible = 1
        ORDER BY createdAt LIMIT 1
      ) AS name
-     FROM documentTags AS counted WHERE isVisible = 1
-     GROUP BY tagKey ORDER BY documentCount DESC, tagKey`,
+     FROM tagCounts WHERE documentCount > 0 ORDER BY documentCount DESC, tagKey`,
   );
 
 /** Lists the tags of `documentIds`, with `documentCount` counting only those documents. */

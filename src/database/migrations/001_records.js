@@ -35,8 +35,8 @@ export default `
   );
   CREATE INDEX documentsByUpdatedAt ON documents (updatedAt)
     WHERE deletedAt IS NULL AND importId IS NULL;
-  CREATE INDEX documentsByOpenedAt ON documents (coalesce(openedAt, 0), updatedAt)
-    WHERE deletedAt IS NULL AND importId IS NULL;
+  CREATE INDEX documentsByOpenedAt ON documents (openedAt)
+    WHERE deletedAt IS NULL AND importId IS NULL AND openedAt IS NOT NULL;
   CREATE INDEX documentsByDay ON documents (dayDate) WHERE dayDate IS NOT NULL;
   CREATE INDEX documentsByImport ON documents (importId) WHERE importId IS NOT NULL;
   CREATE INDEX uneditedDocuments ON documents (isExample) WHERE version = 0;

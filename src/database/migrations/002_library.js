@@ -37,11 +37,17 @@ export default `
     ${COPY_DOCUMENT_FIELDS} WHERE tagKey = new.tagKey AND documentId = new.documentId;
   END;
   CREATE TRIGGER taggedDocumentUpdated
-  AFTER UPDATE OF titleSortKey, createdAt, updatedAt, deletedAt, importId ON documents
+  AFTER UPDATE OF titleSortKey, createdAt, deletedAt, importId ON documents
   WHEN new.tags <> '[]' AND
-    (new.titleSortKey, new.createdAt, new.updatedAt, new.deletedAt, new.importId) IS NOT
-    (old.titleSortKey, old.createdAt, old.updatedAt, old.deletedAt, old.importId)
+    (new.titleSortKey, new.createdAt, new.deletedAt, new.importId) IS NOT
+    (old.titleSortKey, old.createdAt, old.deletedAt, old.importId)
   BEGIN
     ${COPY_DOCUMENT_FIELDS} WHERE documentId = new.id;
+  END;
+  -- Each save of text runs this one, so it leaves the other indexes alone.
+  CREATE TRIGGER taggedDocumentEdited AFTER UPDATE OF updatedAt ON documents
+  WHEN new.tags <> '[]' AND new.updatedAt <> old.updatedAt
+  BEGIN
+    UPDATE documentTags SET updatedAt = new.updatedAt WHERE documentId = new.id;
   END;
 `;

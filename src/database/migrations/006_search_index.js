@@ -2,22 +2,16 @@
 // reindexes one chunk. A chunk's id is documents.rowId * 256 + chunkIndex.
 // Index 0 holds the title and the tags, and 1 to 255 hold runs of 128 blocks.
 // titleSearch repeats each title under documents.rowId, to rank its matches first.
-// The triggers only mark chunks stale; search_index.js reindexes them.
+// The triggers mark a changed document's chunks stale. search_index.js marks
+// those of changed blocks, and reindexes them all.
 const FTS_OPTIONS = `content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2'`;
-
-const createBlockTrigger = (name, event, row) => `
-  CREATE TRIGGER ${name} AFTER ${event} ON blocks BEGIN
-    INSERT INTO staleSearchChunks
-    SELECT rowId * 256 + ${row}.searchChunkIndex FROM documents WHERE id = ${row}.documentId
-    ON CONFLICT DO NOTHING;
-  END;`;
 
 const createDocumentTrigger = (name, event, row) => `
   CREATE TRIGGER ${name} AFTER ${event} ON documents BEGIN
     INSERT INTO staleSearchChunks VALUES (${row}.rowId * 256)
     ON CONFLICT DO NOTHING;
     INSERT INTO staleSearchChunks
-    SELECT ${row}.rowId * 256 + searchChunkIndex FROM blocks WHERE documentId = ${row}.id
+    SELECT DISTINCT ${row}.rowId * 256 + searchChunkIndex FROM blocks WHERE documentId = ${row}.id
     ON CONFLICT DO NOTHING;
   END;`;
 
@@ -27,9 +21,10 @@ export default `
   CREATE TABLE staleSearchChunks (id INTEGER PRIMARY KEY);
   ALTER TABLE blocks ADD COLUMN searchChunkIndex INTEGER AS (1 + rowId / 128 % 255);
 
-  ${createBlockTrigger('blockInserted', 'INSERT', 'new')}
-  ${createBlockTrigger('blockUpdated', 'UPDATE', 'new')}
-  ${createBlockTrigger('blockDeleted', 'DELETE', 'old')}
+  -- Ranking reads the date of every match, and this index is far smaller than the table.
+  CREATE INDEX documentDates ON documents (rowId, updatedAt)
+    WHERE deletedAt IS NULL AND importId IS NULL;
+
   ${createDocumentTrigger('documentInserted', 'INSERT', 'new')}
   ${createDocumentTrigger('documentDeleted', 'DELETE', 'old')}
   CREATE TRIGGER documentUpdated AFTER UPDATE OF title, tags ON documents

@@ -1,6 +1,5 @@
 import {comparer, makeObservable, observable, runInAction} from 'mobx';
-import {loadDocument} from '../../database/documents';
-import {loadPartialDocument} from '../../database/partial_documents';
+import {loadDocumentContent} from '../../database/blocks';
 import {createTitleBlock, TITLE_ID} from '../../editor/block_sequence';
 import {saveDrafts} from '../../sync/save_drafts';
 import {indexById} from '../../utils/collections';
@@ -46,9 +45,9 @@ export class DraftSaver {
    */
   async load({isPartial}) {
     const document = await this.database.read(reader =>
-      isPartial
-        ? loadPartialDocument(reader, this.documentId, FIRST_SCREEN_BLOCK_COUNT)
-        : loadDocument(reader, this.documentId),
+      loadDocumentContent(reader, this.documentId, {
+        blockLimit: isPartial ? FIRST_SCREEN_BLOCK_COUNT : null,
+      }),
     );
     if (document && !this.isStopped) {
       this.baseBlocks = indexStoredBlocks(document);
@@ -182,7 +181,7 @@ export class DraftSaver {
 
   async reload() {
     const document = await this.database.read(reader =>
-      loadDocument(reader, this.documentId),
+      loadDocumentContent(reader, this.documentId),
     );
     const storedBlocks = document
       ? indexStoredBlocks(document)
