@@ -45,12 +45,12 @@ export function RestoreResult() {
           />
         )}
         <Button
-          variant={isPartial ? 'secondary' : 'primary'}
+          variant={isPartial ? 'plain' : 'primary'}
           label={t('backup.restored.openLibrary')}
           onPress={() => showTab('Library')}
         />
         <Button
-          variant="plain"
+          variant={isPartial ? 'plainMuted' : 'plain'}
           label={t('common.done')}
           onPress={() => backup.dismissResult()}
         />
