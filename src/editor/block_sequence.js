@@ -1,4 +1,6 @@
 import {compareBlocks} from '../utils/block_types';
+import {indexById} from '../utils/collections';
+import {getChangedId} from './changes';
 
 /** The title is edited, undone and saved as a pseudo-block with this id and type. */
 export const TITLE_ID = 'title';
@@ -15,27 +17,28 @@ const keepsPosition = ({before, after}) =>
   before.sortKey === after.sortKey &&
   before.content.cleared === after.content.cleared;
 
+const isVisible = block => !block.content.cleared;
+
+const listIds = blocks => blocks.map(block => block.id);
+
+const pickEarlier = (first, second) =>
+  compareBlocks(first, second) < 0 ? first : second;
+
+const pickLater = (first, second) =>
+  compareBlocks(first, second) < 0 ? second : first;
+
 /**
- * The blocks of one document, indexed so that a lookup and a change of content
- * take constant time. `ids` lists all blocks in order and `visibleIds` those
- * that are not cleared. Both exclude the title, and keep their identity until
- * the order changes.
+ * The blocks of one document, indexed so that an edit visits only the blocks
+ * around it. `ids` lists all blocks in order and `visibleIds` those that are
+ * not cleared. Both exclude the title, and keep their identity until the order
+ * changes.
  */
 export class BlockSequence {
   /** `blocks` must be in document order. */
   constructor(title, blocks) {
-    this.blocksById = new Map([[TITLE_ID, createTitleBlock(title)]]);
-    blocks.forEach(block => this.blocksById.set(block.id, block));
-    this.setOrder(blocks);
-  }
-
-  setOrder(blocks) {
-    this.ids = blocks.map(block => block.id);
-    this.visibleIds = blocks
-      .filter(block => !block.content.cleared)
-      .map(block => block.id);
-    this.visibleIndexes = new Map();
-    this.visibleIds.forEach((id, index) => this.visibleIndexes.set(id, index));
+    this.blocksById = indexById([createTitleBlock(title), ...blocks]);
+    this.ids = listIds(blocks);
+    this.visibleIds = listIds(blocks.filter(isVisible));
   }
 
   get(id) {
@@ -52,7 +55,25 @@ export class BlockSequence {
 
   /** Returns the index in `visibleIds`, or -1 for the title and hidden blocks. */
   getIndex(id) {
-    return this.visibleIndexes.get(id) ?? -1;
+    const block = this.get(id);
+    return block && id !== TITLE_ID && isVisible(block)
+      ? this.countPreceding(this.visibleIds, block)
+      : -1;
+  }
+
+  /** Returns how many of the ordered `ids` sort before `block`, by binary search. */
+  countPreceding(ids, block) {
+    let low = 0;
+    let high = ids.length;
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      if (compareBlocks(this.get(ids[middle]), block) < 0) {
+        low = middle + 1;
+      } else {
+        high = middle;
+      }
+    }
+    return low;
   }
 
   /** Returns the visible block before `id`; the title precedes the first. */
@@ -68,6 +89,19 @@ export class BlockSequence {
 
   /** Applies `[{before, after}]`, in which each block occurs at most once. */
   apply(changes) {
+    const moves = changes.filter(change => !keepsPosition(change));
+    if (moves.length > 0) {
+      const placedBlocks = moves.map(({after}) => after).filter(Boolean);
+      const removedBlocks = moves
+        .map(change => this.get(getChangedId(change)))
+        .filter(Boolean);
+      this.ids = this.reorderIds(this.ids, removedBlocks, placedBlocks);
+      this.visibleIds = this.reorderIds(
+        this.visibleIds,
+        removedBlocks.filter(isVisible),
+        placedBlocks.filter(isVisible),
+      );
+    }
     for (const {before, after} of changes) {
       if (after) {
         this.blocksById.set(after.id, after);
@@ -75,11 +109,23 @@ export class BlockSequence {
         this.blocksById.delete(before.id);
       }
     }
-    if (!changes.every(keepsPosition)) {
-      const blocks = [...this.blocksById.values()].filter(
-        block => block.id !== TITLE_ID,
-      );
-      this.setOrder(blocks.sort(compareBlocks));
+  }
+
+  /** Returns `ids` without `removedBlocks` and with `placedBlocks`. It sorts only the span that they cover. */
+  reorderIds(ids, removedBlocks, placedBlocks) {
+    const movedBlocks = removedBlocks.concat(placedBlocks);
+    if (movedBlocks.length === 0) {
+      return ids;
     }
+    const start = this.countPreceding(ids, movedBlocks.reduce(pickEarlier));
+    const end = this.countPreceding(ids, movedBlocks.reduce(pickLater)) + 1;
+    const removedIds = new Set(listIds(removedBlocks));
+    const span = ids
+      .slice(start, end)
+      .filter(id => !removedIds.has(id))
+      .map(id => this.get(id))
+      .concat(placedBlocks)
+      .sort(compareBlocks);
+    return ids.slice(0, start).concat(listIds(span), ids.slice(end));
   }
 }

@@ -52,12 +52,19 @@ export function allocateSortKeys(
   movedIds = new Set(),
 ) {
   const lowerKey = blocks.get(previousId).sortKey || null;
-  const following = blocks.ids
-    .slice(blocks.ids.indexOf(previousId) + 1)
-    .filter(id => !movedIds.has(id))
-    .map(id => blocks.get(id));
-  const tied = following.filter(block => block.sortKey === lowerKey);
-  const upperKey = following[tied.length]?.sortKey ?? null;
+  const tied = [];
+  let upperKey = null;
+  for (const id of blocks.ids.slice(blocks.ids.indexOf(previousId) + 1)) {
+    if (movedIds.has(id)) {
+      continue;
+    }
+    const block = blocks.get(id);
+    if (block.sortKey !== lowerKey) {
+      upperKey = block.sortKey;
+      break;
+    }
+    tied.push(block);
+  }
   const keys = generateNKeysBetween(lowerKey, upperKey, count + tied.length);
   return {
     sortKeys: keys.slice(0, count),

@@ -2,7 +2,7 @@ import {setChecked} from '../utils/check_state';
 import {mergeContent} from './block_content';
 import {createResult, updateBlock} from './changes';
 
-const isCompletedItem = ({type, content}) =>
+export const isCompletedItem = ({type, content}) =>
   type === 'checklist' && content.checked && !content.cleared;
 
 const uncheckItem = (block, now) =>

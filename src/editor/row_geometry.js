@@ -4,7 +4,9 @@ export class RowGeometry {
   heightsById = new Map();
   heightsByKey = new Map();
   ids = [];
-  offsets = null;
+  // Both are filled from the top on demand. A new height drops the offsets below its row.
+  heights = [];
+  offsets = [0];
 
   constructor({getKey, estimateHeight}) {
     Object.assign(this, {getKey, estimateHeight});
@@ -12,33 +14,41 @@ export class RowGeometry {
 
   setRows(ids) {
     this.ids = ids;
-    this.offsets = null;
+    this.heights = [];
+    this.offsets = [0];
   }
 
   // A row that takes over another's key keeps its view, and reports no new layout.
   setHeight(id, height) {
     this.heightsById.set(id, height);
     this.heightsByKey.set(this.getKey(id), height);
-    this.offsets = null;
+    const index = this.ids.indexOf(id);
+    if (index in this.heights && this.heights[index] !== height) {
+      this.heights[index] = height;
+      this.offsets.length = Math.min(this.offsets.length, index + 1);
+    }
   }
 
   getHeight(id) {
-    return (
-      this.heightsByKey.get(this.getKey(id)) ??
-      this.heightsById.get(id) ??
-      this.estimateHeight(id)
-    );
+    const height =
+      this.heightsByKey.get(this.getKey(id)) ?? this.heightsById.get(id);
+    if (height !== undefined) {
+      return height;
+    }
+    const estimate = this.estimateHeight(id);
+    this.heightsById.set(id, estimate);
+    return estimate;
   }
 
   /** Returns the top of the row at `index`; the row count gives the total height. */
   getOffset(index) {
-    if (!this.offsets) {
-      this.offsets = [0];
-      this.ids.forEach((id, row) =>
-        this.offsets.push(this.offsets[row] + this.getHeight(id)),
-      );
+    const {ids, heights, offsets} = this;
+    const rowCount = Math.min(index, ids.length);
+    for (let row = offsets.length - 1; row < rowCount; row += 1) {
+      heights[row] ??= this.getHeight(ids[row]);
+      offsets.push(offsets[row] + heights[row]);
     }
-    return this.offsets[index];
+    return offsets[index];
   }
 
   /** Returns the index of the row at `offset`, clamped to the rows. */

@@ -1,3 +1,18 @@
+/** Lists the ids that only one of the two lists holds. It is fastest when they begin alike. */
+function listUnsharedIds(firstIds, secondIds) {
+  let start = 0;
+  while (start < firstIds.length && firstIds[start] === secondIds[start]) {
+    start += 1;
+  }
+  const unsharedIds = new Set(firstIds.slice(start));
+  for (const id of secondIds.slice(start)) {
+    if (!unsharedIds.delete(id)) {
+      unsharedIds.add(id);
+    }
+  }
+  return [...unsharedIds];
+}
+
 /**
  * React keys for the editor's rows. A key is the block's id until the focused
  * row needs it: that row's native input follows the caret from block to block,
@@ -23,14 +38,11 @@ export class RowKeys {
    */
   transfer({focusedId, caretId, previousIds, blocks}) {
     const focusedKey = this.get(focusedId);
-    const focusedIndex = previousIds.indexOf(focusedId);
-    const caretIndex = blocks.getIndex(caretId);
-    previousIds.forEach((id, previousIndex) => {
-      const index = blocks.getIndex(id);
-      if (index >= 0 && previousIndex < focusedIndex !== index < caretIndex) {
-        this.renew(id);
-      }
-    });
+    const idsBeforeFocus = previousIds.slice(0, previousIds.indexOf(focusedId));
+    const idsBeforeCaret = blocks.visibleIds.slice(0, blocks.getIndex(caretId));
+    listUnsharedIds(idsBeforeFocus, idsBeforeCaret).forEach(id =>
+      this.renew(id),
+    );
     this.renew(focusedId);
     this.keysById.set(caretId, focusedKey);
   }

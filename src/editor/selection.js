@@ -3,6 +3,11 @@ import {TITLE_ID} from './block_sequence';
 import {createCaretAtEnd} from './changes';
 import {diffText} from './input_edits';
 
+export const isSameSelection = (first, second) =>
+  first?.blockId === second?.blockId &&
+  first?.start === second?.start &&
+  first?.end === second?.end;
+
 function mapOffset(offset, {start, end, text}) {
   return offset <= start
     ? offset

@@ -1,12 +1,8 @@
 import {getChangedId, invertChanges} from './changes';
+import {isSameSelection} from './selection';
 
 const MAX_ENTRY_COUNT = 1000;
 const WORD_END = /[\s、。，！？]$/;
-
-const isSameSelection = (first, second) =>
-  first?.blockId === second?.blockId &&
-  first?.start === second?.start &&
-  first?.end === second?.end;
 
 /** True when `entry` types or deletes on within the word that `previous` left off in. */
 function continuesWord(previous, entry) {

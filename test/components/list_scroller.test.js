@@ -59,3 +59,24 @@ test('a reveal continues after the scroll view stops short of the row', () => {
 
   expect(scroller.isRowInViewport('block900', scroller.scrollTop)).toBe(true);
 });
+
+test('a held row keeps its position on screen while the rows above it grow', () => {
+  const scroller = createScroller();
+  scroller.holdRow(['block10']);
+
+  scroller.handleRowLayout('block2', ROW_HEIGHT + 30);
+  scroller.resizeViewport(VIEWPORT_HEIGHT - 50, 'block10');
+  jest.runAllTimers();
+
+  expect(scroller.scrollTop).toBe(30);
+});
+
+test('holding a row does not replace a pending reveal', () => {
+  const scroller = createScroller();
+  scroller.revealRow('block900');
+
+  scroller.holdRow(['block10']);
+  jest.runAllTimers();
+
+  expect(scroller.isRowInViewport('block900', scroller.scrollTop)).toBe(true);
+});

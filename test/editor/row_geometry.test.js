@@ -42,3 +42,21 @@ test("a row that holds another row's id as its key keeps its own height", () => 
   geometry.setHeight('first', 400);
   expect(geometry.getHeight('second')).toBe(36);
 });
+
+test('a new height moves only the rows below it', () => {
+  const geometry = createGeometry();
+  geometry.getOffset(8);
+  geometry.setHeight('c', 25);
+  expect([2, 3, 8].map(index => geometry.getOffset(index))).toEqual([
+    20, 45, 95,
+  ]);
+});
+
+test('a new height looks up no other row again', () => {
+  const geometry = createGeometry();
+  geometry.getOffset(8);
+  const getHeight = jest.spyOn(geometry, 'getHeight');
+  geometry.setHeight('a', 25);
+  geometry.getOffset(8);
+  expect(getHeight).not.toHaveBeenCalled();
+});

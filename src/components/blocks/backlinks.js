@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {memo, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SectionHeader} from '../controls/section_header';
@@ -8,7 +8,7 @@ import {DocumentLinkRow} from './document_link_row';
 import {useOpenDocument} from './use_open_document';
 
 /** "Linked from": the documents that link to this one. Renders nothing without any. */
-export function Backlinks({documentId}) {
+export const Backlinks = memo(function Backlinks({documentId}) {
   const {t} = useTranslation();
   const {blocks} = useStore();
   const openDocument = useOpenDocument();
@@ -16,7 +16,9 @@ export function Backlinks({documentId}) {
     () => blocks.listBacklinks(documentId),
     [blocks, documentId],
   );
-  const {data: sources = []} = useLiveQuery(load, ['document', 'block']);
+  const {data: sources = []} = useLiveQuery(load, ['document', 'block'], {
+    ignoredDocumentId: documentId,
+  });
   if (sources.length === 0) {
     return null;
   }
@@ -34,4 +36,4 @@ export function Backlinks({documentId}) {
       ))}
     </View>
   );
-}
+});

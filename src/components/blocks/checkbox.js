@@ -50,12 +50,14 @@ export function Checkbox({block, onToggle}) {
       />
       <Animated.View
         style={[shape, styles.fill, {top: padding, left: padding}, fillStyle]}>
-        <Icon
-          name="check"
-          size={size * 0.68}
-          strokeWidth={3}
-          color="onAccent"
-        />
+        {isChecked && (
+          <Icon
+            name="check"
+            size={size * 0.68}
+            strokeWidth={3}
+            color="onAccent"
+          />
+        )}
       </Animated.View>
     </Target>
   );

@@ -1,3 +1,4 @@
+import {computed} from 'mobx';
 import {observer} from 'mobx-react';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,7 +19,8 @@ export const FormulaBlock = observer(function FormulaBlock({
 }) {
   const {t} = useTranslation();
   const lastHeight = useRef(MIN_TOUCH_TARGET);
-  const isNearby = nearbyBlockIds.has(block.id);
+  // An observable set notifies its readers of every change, whatever the member.
+  const isNearby = computed(() => nearbyBlockIds.has(block.id)).get();
   const latex = block.content.text;
   const Container = onEdit ? Touchable : View;
   return (

@@ -7,7 +7,7 @@ const INITIAL_RANGE = {first: 0, last: 8};
 /**
  * Tracks which of `blockIds` are within ROW_MARGIN rows of the indexes last given
  * to `setVisibleRange(first, last)`. `nearbyBlockIds` is an observable set, so
- * scrolling re-renders only the blocks that enter or leave it. Both are stable.
+ * scrolling re-renders no list. Both are stable.
  */
 export function useNearbyBlocks(blockIds) {
   const [nearbyBlockIds] = useState(() => observable.set([], {deep: false}));

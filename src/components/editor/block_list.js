@@ -1,8 +1,7 @@
 import {reaction} from 'mobx';
-import {observer} from 'mobx-react';
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardController,
@@ -13,42 +12,44 @@ import {CONTENT_COLUMN} from '../../theme/tokens';
 import {Backlinks} from '../blocks/backlinks';
 import {useBottomInset} from '../hooks/use_bottom_inset';
 import {DocumentChips} from '../library/document_chips';
+import {BlockRows} from './block_rows';
 import {DragOverlay} from './drag_overlay';
-import {EditorRow} from './editor_row';
 import {EditorTitle} from './editor_title';
+import {ListScroller} from './list_scroller';
 import {useBlockDrag} from './use_block_drag';
-import {useRowWindow} from './use_row_window';
 
 const CARET_MARGIN = 16;
 const HIGHLIGHT_DURATION_MS = 1800;
 const SCROLL_ANCHORING = {minIndexForVisible: 0};
 
 /** The page: title, blocks and backlinks. It opens at `openedBlockId`, and keeps the caret above `barHeight`. */
-export const BlockList = observer(function BlockList({
-  session,
-  actions,
-  openedBlockId,
-  barHeight,
-}) {
+export function BlockList({session, actions, openedBlockId, barHeight}) {
   const {t} = useTranslation();
   const {view, documentId} = session;
-  const {outline, focusedId, selectedIds, range} = view;
-  const handleId = range?.headId ?? focusedId;
-  const {scroller, items, nearbyBlockIds} = useRowWindow(view, [handleId]);
+  const {height: viewportHeight} = useWindowDimensions();
+  const [scroller] = useState(() => new ListScroller({view, viewportHeight}));
   const {drag, dragHandlers} = useBlockDrag(session, scroller);
   const [highlightedId, setHighlightedId] = useState(null);
-  const list = useMemo(
-    () => ({session, actions, scroller, dragHandlers, nearbyBlockIds}),
-    [session, actions, scroller, dragHandlers, nearbyBlockIds],
-  );
   const keyboardHeight = useKeyboardState(state => state.height);
   scroller.coveredHeight = Math.max(0, keyboardHeight - useBottomInset());
+
+  useEffect(() => scroller.stopReveal, [scroller]);
 
   useEffect(
     () =>
       reaction(
         () => view.revealRequest,
         ({blockId}) => scroller.revealRow(blockId),
+      ),
+    [scroller, view],
+  );
+
+  // Short rows grow to a touch target while blocks are selected.
+  useEffect(
+    () =>
+      reaction(
+        () => Boolean(view.range),
+        () => scroller.holdRow([view.activeId, view.topRowId]),
       ),
     [scroller, view],
   );
@@ -73,35 +74,11 @@ export const BlockList = observer(function BlockList({
     session.runCommand(continueAtEnd);
   }
 
-  const selectedIdSet = new Set(selectedIds);
-  let spacerCount = 0;
-  const renderItem = ({id, spacerHeight}) =>
-    id ? (
-      <EditorRow
-        key={view.rowKeys.get(id)}
-        list={list}
-        blockId={id}
-        ordinal={outline.ordinals.get(id)}
-        summary={outline.summaries.get(id)}
-        isFocused={id === focusedId}
-        isOnlyRow={outline.ids.length === 1}
-        isSelecting={Boolean(range)}
-        isSelected={selectedIdSet.has(id)}
-        isHighlighted={id === highlightedId}
-        hasHandle={id === handleId && outline.ids.length > 1}
-      />
-    ) : (
-      <View
-        key={`spacer-${(spacerCount += 1)}-${spacerHeight}`}
-        style={{height: spacerHeight}}
-      />
-    );
-
   return (
     <View
       style={styles.container}
       onLayout={({nativeEvent}) =>
-        scroller.resizeViewport(nativeEvent.layout.height, handleId)
+        scroller.resizeViewport(nativeEvent.layout.height, view.activeId)
       }>
       <KeyboardAwareScrollView
         ref={scrollView => {
@@ -132,7 +109,13 @@ export const BlockList = observer(function BlockList({
           <EditorTitle session={session} />
           <DocumentChips documentId={documentId} />
         </View>
-        {items.map(renderItem)}
+        <BlockRows
+          session={session}
+          actions={actions}
+          scroller={scroller}
+          dragHandlers={dragHandlers}
+          highlightedId={highlightedId}
+        />
         <View style={CONTENT_COLUMN}>
           <Backlinks documentId={documentId} />
         </View>
@@ -140,7 +123,7 @@ export const BlockList = observer(function BlockList({
           role="button"
           aria-label={t('editor.continueWriting')}
           style={styles.endArea}
-          onPress={range ? view.clearRange : continueWriting}
+          onPress={() => (view.range ? view.clearRange() : continueWriting())}
         />
       </KeyboardAwareScrollView>
       {drag && (
@@ -152,7 +135,7 @@ export const BlockList = observer(function BlockList({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   container: {flex: 1},

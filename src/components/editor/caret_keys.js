@@ -21,10 +21,11 @@ function getCaretPosition({view, enterHandler}) {
 /** The hardware keys of the focused input: styles, and arrows and Backspace at its edges. */
 export const CaretKeys = observer(function CaretKeys({
   session,
-  isSingleLine,
+  isSingleLineBox,
   onBackspace,
 }) {
   const {isCaret, isAtStart, isAtEnd} = useComputed(getCaretPosition, session);
+  const isSingleLine = isSingleLineBox.get();
   const moveCaret = (direction, keepsColumn) => () =>
     session.runCommand(moveCaretAcrossBlocks, direction, keepsColumn);
   useKeyCommand('bold', () => session.runCommand(toggleStyle, 'bold'));

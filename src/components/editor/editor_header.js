@@ -13,10 +13,7 @@ import {useDocumentActions} from '../library/use_document_actions';
 import {showSheet} from '../sheets/show_sheet';
 import {useComputed} from './use_computed';
 
-const hasCompletedItems = ({view}) =>
-  [...view.outline.summaries.values()].some(
-    ({completedIds}) => completedIds.length > 0,
-  );
+const hasCompletedItems = ({view}) => view.completedCount > 0;
 
 export const EditorHeader = observer(function EditorHeader({
   session,

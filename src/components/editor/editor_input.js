@@ -1,4 +1,4 @@
-import {reaction} from 'mobx';
+import {observable, reaction, runInAction} from 'mobx';
 import {observer} from 'mobx-react';
 import {useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {Platform, StyleSheet} from 'react-native';
@@ -24,7 +24,8 @@ export const EditorInput = observer(function EditorInput({
   const fontScale = useFontScale();
   const {view} = session;
   const inputRef = useRef(null);
-  const [isSingleLine, setIsSingleLine] = useState(true);
+  // Not React state: only CaretKeys reads it, and every wrapped row would render twice.
+  const [isSingleLineBox] = useState(() => observable.box(true));
   const [controller] = useState(
     () =>
       new InputController({
@@ -53,10 +54,8 @@ export const EditorInput = observer(function EditorInput({
   }, [isTitle, view]);
 
   function handleLayout({nativeEvent: {layout}}) {
-    setIsSingleLine(
-      layout.height <
-        StyleSheet.flatten(textStyle).lineHeight * fontScale * 1.5,
-    );
+    const lineHeight = StyleSheet.flatten(textStyle).lineHeight * fontScale;
+    runInAction(() => isSingleLineBox.set(layout.height < lineHeight * 1.5));
   }
 
   return (
@@ -88,7 +87,7 @@ export const EditorInput = observer(function EditorInput({
       {isFocused && (
         <CaretKeys
           session={session}
-          isSingleLine={isSingleLine}
+          isSingleLineBox={isSingleLineBox}
           onBackspace={controller.handleBackspace}
         />
       )}

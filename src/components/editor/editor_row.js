@@ -1,8 +1,7 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {isTextBlock} from '../../editor/block_content';
-import {CONTENT_COLUMN} from '../../theme/tokens';
+import {CONTENT_COLUMN, MIN_TOUCH_TARGET} from '../../theme/tokens';
 import {EmbedBlock} from '../blocks/embed_block';
 import {createStyles} from '../hooks/use_theme';
 import {ConflictBar} from '../sync/conflict_bar';
@@ -24,9 +23,8 @@ export const EditorRow = observer(function EditorRow({
   isHighlighted,
   hasHandle,
 }) {
-  const {t} = useTranslation();
   const styles = useStyles();
-  const {session, actions, scroller, dragHandlers, nearbyBlockIds} = list;
+  const {t, session, actions, scroller, dragHandlers, nearbyBlockIds} = list;
   const block = session.view.getBlock(blockId);
   if (!block) {
     return null;
@@ -36,6 +34,7 @@ export const EditorRow = observer(function EditorRow({
     <View
       style={[
         CONTENT_COLUMN,
+        isSelecting && styles.selectable,
         isSelected && styles.selected,
         isHighlighted && styles.highlighted,
       ]}
@@ -46,6 +45,7 @@ export const EditorRow = observer(function EditorRow({
       <View aria-hidden={isSelecting} collapsable={false}>
         {isTextBlock(block) ? (
           <TextRow
+            t={t}
             session={session}
             block={block}
             ordinal={ordinal}
@@ -85,7 +85,11 @@ export const EditorRow = observer(function EditorRow({
           isProminent={isSelecting}
           onPress={isSelecting ? actions.extendSelection : actions.selectBlock}
           onMove={actions.moveTargets}
-          style={block.type === 'heading' && styles.headingHandle}
+          style={
+            block.type === 'heading'
+              ? styles.headingHandle
+              : isSelecting && styles.selectionHandle
+          }
         />
       )}
     </View>
@@ -93,7 +97,9 @@ export const EditorRow = observer(function EditorRow({
 });
 
 const useStyles = createStyles(({colors}) => ({
+  selectable: {minHeight: MIN_TOUCH_TARGET, justifyContent: 'center'},
   selected: {backgroundColor: `${colors.accent}26`},
   headingHandle: {marginTop: 12},
+  selectionHandle: {marginTop: 4},
   highlighted: {backgroundColor: colors.highlight},
 }));

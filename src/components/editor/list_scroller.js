@@ -103,8 +103,23 @@ export class ListScroller {
 
   /** Scrolls the least that shows the row, or with `isCentered` puts it in the upper third. */
   revealRow(blockId, {isCentered = false} = {}) {
-    this.target = {blockId, isCentered, correctionCount: 0};
+    const heldTop =
+      blockId === this.target?.blockId ? this.target.heldTop : undefined;
+    this.target = {blockId, isCentered, heldTop, correctionCount: 0};
     this.scheduleReveal();
+  }
+
+  /** Keeps the first of `blockIds` that is on screen in position while rows resize. A pending reveal wins. */
+  holdRow(blockIds) {
+    const {ids} = this.geometry;
+    const blockId = blockIds.find(
+      id => ids.includes(id) && this.isRowInViewport(id, this.scrollTop),
+    );
+    if (blockId && !this.target) {
+      this.revealRow(blockId);
+      this.target.heldTop =
+        this.getRowTop(ids.indexOf(blockId)) - this.scrollTop;
+    }
   }
 
   stopReveal = () => {
@@ -141,30 +156,28 @@ export class ListScroller {
     }
   }
 
-  getRevealOffset({blockId, isCentered}) {
+  getRevealOffset({blockId, isCentered, heldTop}) {
     const index = this.geometry.ids.indexOf(blockId);
     if (index < 0) {
       return blockId === TITLE_ID ? 0 : this.scrollTop;
     }
+    const scrollTop =
+      heldTop === undefined ? this.scrollTop : this.getRowTop(index) - heldTop;
     const top = this.getRowTop(index) - REVEAL_MARGIN;
     const bottom = this.getRowTop(index + 1) + REVEAL_MARGIN;
     const isInView =
-      top >= this.scrollTop && bottom <= this.scrollTop + this.visibleHeight;
-    if (isCentered && !(isInView && this.scrollTop === 0)) {
+      top >= scrollTop && bottom <= scrollTop + this.visibleHeight;
+    if (isCentered && !(isInView && scrollTop === 0)) {
       return top - this.visibleHeight / 3;
     }
     // For a row taller than the viewport the bounds swap, and any part of it will do.
     const bounds = [top, bottom - this.visibleHeight];
     const isTall = bounds[1] > bounds[0];
-    if (
-      isTall &&
-      top < this.scrollTop + this.visibleHeight &&
-      bottom > this.scrollTop
-    ) {
-      return this.scrollTop;
+    if (isTall && top < scrollTop + this.visibleHeight && bottom > scrollTop) {
+      return scrollTop;
     }
     return Math.min(
-      Math.max(this.scrollTop, Math.min(...bounds)),
+      Math.max(scrollTop, Math.min(...bounds)),
       Math.max(...bounds),
     );
   }

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {toggleChecked} from '../../editor/checklist_commands';
 import {InlineSpans} from '../blocks/inline_spans';
@@ -15,6 +14,7 @@ const CODE_INPUT_PROPS = {
 
 /** A text block with its marker. Every text type has the same tree, so the input survives a conversion. */
 export function TextRow({
+  t,
   session,
   block,
   ordinal,
@@ -22,7 +22,6 @@ export function TextRow({
   isOnlyRow,
   onPressDueDay,
 }) {
-  const {t} = useTranslation();
   const textStyle = useBlockTextStyle(block);
   const {type, content} = block;
   const typeLabel = getOptionLabel(

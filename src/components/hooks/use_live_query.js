@@ -6,12 +6,13 @@ import {useStore} from './use_store';
 /**
  * Runs `load()` and again after each commit that touches one of `topics`:
  * record types, 'tag', 'recent', or a topic of your own. While the screen is
- * not focused, the reload waits for its return. `load` must be memoized.
+ * not focused, the reload waits for its return. `load` must be memoized. A
+ * commit that changes no other document than `ignoredDocumentId` is skipped.
  *
  * `data` is undefined until the first result, then stays while a newer query
  * runs (`isLoading`). The result of a superseded `load` is dropped.
  */
-export function useLiveQuery(load, topics) {
+export function useLiveQuery(load, topics, {ignoredDocumentId} = {}) {
   const store = useStore();
   const navigation = useContext(NavigationContext);
   const [state, setState] = useState({
@@ -50,6 +51,10 @@ export function useLiveQuery(load, topics) {
     }
 
     const unsubscribeFromChanges = store.subscribeToChanges(change => {
+      const {documentIds} = change;
+      if (documentIds.size === 1 && documentIds.has(ignoredDocumentId)) {
+        return;
+      }
       isStale ||= topicList.split(',').some(topic => change.topics.has(topic));
       runQueryIfStale();
     });
@@ -63,7 +68,7 @@ export function useLiveQuery(load, topics) {
       unsubscribeFromChanges();
       unsubscribeFromFocus?.();
     };
-  }, [load, topicList, store, navigation, attemptCount]);
+  }, [load, topicList, ignoredDocumentId, store, navigation, attemptCount]);
 
   const reload = useCallback(() => setAttemptCount(count => count + 1), []);
   return {

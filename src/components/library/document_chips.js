@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {memo, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatShortDate} from '../../i18n/formatting';
@@ -12,7 +12,7 @@ import {useDocumentActions} from './use_document_actions';
 import {useFolderTree} from './use_folder_tree';
 
 /** A document's day, tags and folder. Each chip opens the sheet that changes it. */
-export function DocumentChips({documentId}) {
+export const DocumentChips = memo(function DocumentChips({documentId}) {
   const {t} = useTranslation();
   const {library} = useStore();
   const {editTags, move} = useDocumentActions();
@@ -69,7 +69,7 @@ export function DocumentChips({documentId}) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Its height is reserved, so that the text below stays put when the chips load.

@@ -1,10 +1,10 @@
 import {action, computed, createAtom, makeObservable, observable} from 'mobx';
 import {BlockSequence, TITLE_ID} from '../../editor/block_sequence';
 import {getChangedId} from '../../editor/changes';
-import {getChecklistSummaries} from '../../editor/checklist_commands';
+import {isCompletedItem} from '../../editor/checklist_commands';
+import {Outline} from '../../editor/outline';
 import {RowKeys} from '../../editor/row_keys';
-import {mapSelection} from '../../editor/selection';
-import {getListOrdinals} from '../../utils/list_ordinals';
+import {isSameSelection, mapSelection} from '../../editor/selection';
 
 const isTextChange = ({before, after}) =>
   Boolean(before && after) &&
@@ -14,6 +14,9 @@ const isTextChange = ({before, after}) =>
     key => before.content[key] === after.content[key],
   );
 
+const countCompleted = blocks =>
+  blocks.filter(block => block && isCompletedItem(block)).length;
+
 /**
  * The observable state of an open document: blocks, caret and selected rows.
  * Each block has its own atom, so an edit notifies one row.
@@ -21,7 +24,7 @@ const isTextChange = ({before, after}) =>
 export class EditorView {
   atoms = new Map();
   rowKeys = new RowKeys();
-  /** {ids, clearedIds, ordinals, summaries}, replaced when rows are added, moved or retyped. */
+  /** An Outline, replaced when rows are added, moved or retyped. */
   outline = null;
   /** The last text selection. It outlives the focus, for sheets that act on it. */
   selection = null;
@@ -37,8 +40,11 @@ export class EditorView {
 
   constructor({title, blocks}) {
     this.blocks = new BlockSequence(title, blocks);
+    /** The number of checked checklist items that are not cleared. */
+    this.completedCount = countCompleted(blocks);
     this.updateOutline();
     makeObservable(this, {
+      completedCount: observable,
       outline: observable.ref,
       selection: observable.ref,
       hasFocus: observable,
@@ -58,6 +64,11 @@ export class EditorView {
 
   get focusedId() {
     return this.hasFocus ? this.selection.blockId : null;
+  }
+
+  /** The row with the drag handle: the end of the selected blocks, else the caret's. */
+  get activeId() {
+    return this.range?.headId ?? this.focusedId;
   }
 
   get selectedIds() {
@@ -97,17 +108,15 @@ export class EditorView {
   }
 
   updateOutline() {
-    this.outline = {
-      ids: this.blocks.visibleIds,
-      clearedIds: this.blocks.ids.filter(id => this.blocks.getIndex(id) < 0),
-      ordinals: getListOrdinals(this.blocks.getVisible()),
-      summaries: getChecklistSummaries(this.blocks.getAll()),
-    };
+    this.outline = new Outline(this.blocks);
   }
 
   /** Records the selection of the focused input. */
   setSelection(selection) {
-    this.selection = selection;
+    // The input reports each keystroke's caret after the edit has moved it there.
+    if (!isSameSelection(this.selection, selection)) {
+      this.selection = selection;
+    }
     this.hasFocus = true;
     this.range = null;
   }
@@ -146,8 +155,13 @@ export class EditorView {
     const {focusedId, blocks} = this;
     const previousIds = blocks.visibleIds;
     const previousSelection = this.selection;
+    const changedIds = changes.map(getChangedId);
+    const getChangedBlocks = () => changedIds.map(id => blocks.get(id));
+    const previousCompletedCount = countCompleted(getChangedBlocks());
     blocks.apply(changes);
-    changes.forEach(change => this.notifyRow(getChangedId(change)));
+    this.completedCount +=
+      countCompleted(getChangedBlocks()) - previousCompletedCount;
+    changedIds.forEach(id => this.notifyRow(id));
 
     const next =
       selection === undefined

@@ -224,3 +224,18 @@ test(
     }),
   60000,
 );
+
+test(
+  'completedCount follows the checked items',
+  () =>
+    assertProperty((session, steps) => {
+      const {view} = session;
+      for (const {name, seeds} of steps) {
+        STEPS[name](session, seeds);
+        expect(view.completedCount).toBe(
+          view.blocks.getAll().filter(checklistCommands.isCompletedItem).length,
+        );
+      }
+    }),
+  60000,
+);
