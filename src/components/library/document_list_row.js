@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {waitForDuration} from '../../utils/scheduling';
 import {getLongPressProps} from '../controls/long_press_props';
 import {Menu} from '../controls/menu';
+import {useCachedTranslation} from '../hooks/use_cached_translation';
 import {DocumentCard} from './document_card';
 import {buildDocumentMenu} from './menu_actions';
 import {SwipeToDelete} from './swipe_to_delete';
@@ -24,7 +24,7 @@ export const DocumentListRow = memo(function DocumentListRow({
   onToggle,
   openRowRef,
 }) {
-  const {t} = useTranslation();
+  const t = useCachedTranslation();
   const navigation = useNavigation();
   // The row object, not a flag: FlashList recycles this component for other rows.
   const [fadingDocument, setFadingDocument] = useState(null);

@@ -1,4 +1,12 @@
-import {useCallback, useLayoutEffect, useRef, useState} from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {RADIUS, SCREEN_PADDING} from '../../theme/tokens';
@@ -10,49 +18,17 @@ const BUTTON_SIZE = 52;
 // A closed row leaves rightward drags to the system's back gesture.
 const UNREACHABLE_OFFSET = 10000;
 
-/**
- * Reveals a round delete button behind `children`. `itemId` closes a recycled
- * row. The rows of a list share `openRowRef`, so that only one stays open:
- * it holds the {itemId, close} of the swiped row, else null.
- */
-export function SwipeToDelete({
-  itemId,
-  label,
-  isEnabled,
-  openRowRef,
-  onDelete,
-  children,
-}) {
+const ItemContext = createContext(null);
+
+function ItemContent() {
+  return useContext(ItemContext).children;
+}
+
+// Screen readers use the row's own delete action instead of this button.
+function DeleteButton() {
   const styles = useStyles();
-  const rowRef = useRef(null);
-  const [isOpen, setIsOpen] = useState(false);
-
-  const releaseRow = useCallback(() => {
-    if (openRowRef.current?.itemId === itemId) {
-      openRowRef.current = null;
-    }
-    setIsOpen(false);
-  }, [itemId, openRowRef]);
-
-  useLayoutEffect(() => {
-    const row = rowRef.current;
-    return () => {
-      if (openRowRef.current?.itemId === itemId) {
-        row.reset();
-        releaseRow();
-      }
-    };
-  }, [itemId, isEnabled, openRowRef, releaseRow]);
-
-  function claimRow() {
-    if (openRowRef.current?.itemId !== itemId) {
-      openRowRef.current?.close();
-      openRowRef.current = {itemId, close: rowRef.current.close};
-    }
-  }
-
-  // Screen readers use the row's own delete action instead of this button.
-  const renderButton = () => (
+  const {label, onDelete} = useContext(ItemContext);
+  return (
     <View aria-hidden style={styles.actions}>
       <Touchable
         aria-label={label}
@@ -63,22 +39,69 @@ export function SwipeToDelete({
       </Touchable>
     </View>
   );
+}
 
-  return (
-    <Swipeable
-      ref={rowRef}
-      enabled={isEnabled}
-      overshootFriction={6}
-      renderRightActions={renderButton}
-      dragOffsetFromLeftEdge={isOpen ? undefined : UNREACHABLE_OFFSET}
-      onSwipeableOpenStartDrag={claimRow}
-      onSwipeableWillOpen={() => setIsOpen(true)}
-      onSwipeableClose={releaseRow}
-      containerStyle={styles.container}
-      childrenContainerStyle={styles.content}>
-      {children}
-    </Swipeable>
-  );
+const renderDeleteButton = () => <DeleteButton />;
+
+/**
+ * Reveals a round button with `label` and `onDelete` behind `children`. `itemId`
+ * closes a recycled row. The rows of a list share `openRowRef`, so that only one
+ * stays open: it holds the {itemId, close} of the swiped row, else null.
+ */
+export function SwipeToDelete({itemId, isEnabled, openRowRef, ...item}) {
+  const styles = useStyles();
+  const rowRef = useRef(null);
+  const itemIdRef = useRef(itemId);
+  const [isOpen, setIsOpen] = useState(false);
+
+  const releaseRow = useCallback(() => {
+    if (openRowRef.current?.itemId === itemIdRef.current) {
+      openRowRef.current = null;
+    }
+    setIsOpen(false);
+  }, [openRowRef]);
+
+  useLayoutEffect(() => {
+    const row = rowRef.current;
+    itemIdRef.current = itemId;
+    return () => {
+      if (openRowRef.current?.itemId === itemId) {
+        row.reset();
+        releaseRow();
+      }
+    };
+  }, [itemId, isEnabled, openRowRef, releaseRow]);
+
+  // A Swipeable is slow to render, so the item of a recycled row passes it through a context.
+  const swipeable = useMemo(() => {
+    function claimRow() {
+      if (openRowRef.current?.itemId !== itemIdRef.current) {
+        openRowRef.current?.close();
+        openRowRef.current = {
+          itemId: itemIdRef.current,
+          close: rowRef.current.close,
+        };
+      }
+    }
+
+    return (
+      <Swipeable
+        ref={rowRef}
+        enabled={isEnabled}
+        overshootFriction={6}
+        renderRightActions={renderDeleteButton}
+        dragOffsetFromLeftEdge={isOpen ? undefined : UNREACHABLE_OFFSET}
+        onSwipeableOpenStartDrag={claimRow}
+        onSwipeableWillOpen={() => setIsOpen(true)}
+        onSwipeableClose={releaseRow}
+        containerStyle={styles.container}
+        childrenContainerStyle={styles.content}>
+        <ItemContent />
+      </Swipeable>
+    );
+  }, [isEnabled, isOpen, openRowRef, releaseRow, styles]);
+
+  return <ItemContext value={item}>{swipeable}</ItemContext>;
 }
 
 const useStyles = createStyles(({colors}) => ({

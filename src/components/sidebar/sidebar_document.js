@@ -1,7 +1,7 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {getLongPressProps} from '../controls/long_press_props';
 import {Menu} from '../controls/menu';
+import {useCachedTranslation} from '../hooks/use_cached_translation';
 import {showScreen, showTab} from '../layout/navigation_ref';
 import {buildDocumentMenu} from '../library/menu_actions';
 import {SidebarRow} from './sidebar_row';
@@ -13,7 +13,7 @@ export const SidebarDocument = memo(function SidebarDocument({
   isSelected,
   actions,
 }) {
-  const {t} = useTranslation();
+  const t = useCachedTranslation();
   if (!document) {
     return <SidebarRow icon="file-text" depth={depth} />;
   }
