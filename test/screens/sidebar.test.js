@@ -98,3 +98,9 @@ test('updates the count of a folder after a move', async () => {
   await advanceTime();
   expect(queryItem('Personal')).toHaveAccessibilityValue({text: '2'});
 });
+
+test('is hidden from screen readers behind a full-screen route', async () => {
+  await renderSidebar();
+  await navigateTo('Drawing', {documentId: 'lisbon', strokes: []});
+  expect(screen.queryByTestId('sidebar')).toBeNull();
+});

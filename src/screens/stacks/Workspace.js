@@ -46,7 +46,9 @@ export function Workspace({children}) {
   return (
     <View style={styles.workspace}>
       {isWide && (
-        <View style={[styles.sidebar, isFullScreen && styles.hidden]}>
+        <View
+          aria-hidden={isFullScreen}
+          style={[styles.sidebar, isFullScreen && styles.hidden]}>
           <Sidebar />
         </View>
       )}
@@ -60,7 +62,8 @@ export function Workspace({children}) {
 const styles = StyleSheet.create({
   workspace: {flex: 1, flexDirection: 'row'},
   sidebar: {flexDirection: 'row'},
-  // Hidden rather than unmounted, so that its folders stay expanded.
-  hidden: {display: 'none'},
+  // Clipped rather than unmounted, so that its folders stay expanded. Under
+  // display: 'none' its rows would have no height, and FlashList would mount them all.
+  hidden: {width: 0, overflow: 'hidden'},
   screens: {flex: 1},
 });
