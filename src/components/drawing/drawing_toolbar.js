@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
 import {MIN_TOUCH_TARGET, RADIUS} from '../../theme/tokens';
@@ -14,7 +15,7 @@ const TOOLS = [
 const SINGLE_ROW_WIDTH = 8 * MIN_TOUCH_TARGET + 2;
 
 /** `onUndo` and `onRedo` are null when there is no step to apply. On a narrow screen the colors take a second row. */
-export function DrawingToolbar({
+export const DrawingToolbar = memo(function DrawingToolbar({
   tool,
   color,
   onSelectTool,
@@ -74,7 +75,7 @@ export function DrawingToolbar({
       {!isSingleRow && colorGroup}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({colors}) => ({
   bar: {

@@ -53,15 +53,15 @@ export function DrawingScreen({route}) {
     [],
   );
 
-  const undoStep = () => setHistory(undoDrawing);
-  const redoStep = () => setHistory(redoDrawing);
+  const undoStep = useCallback(() => setHistory(undoDrawing), []);
+  const redoStep = useCallback(() => setHistory(redoDrawing), []);
   useKeyCommand('undo', undoStep, !isSaving);
   useKeyCommand('redo', redoStep, !isSaving);
 
-  function selectColor(value) {
+  const selectColor = useCallback(value => {
     setColor(value);
     setTool('pen');
-  }
+  }, []);
 
   async function saveDrawing() {
     setIsSaving(true);
