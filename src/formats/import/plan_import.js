@@ -1,5 +1,5 @@
 import {throwIfAborted} from '../../utils/cancellation';
-import {groupItems} from '../../utils/collections';
+import {groupItems, splitIntoBatches} from '../../utils/collections';
 import {MAX_TEXT_BYTES} from '../../utils/limits';
 import {yieldToScreen} from '../../utils/scheduling';
 import {collectEntries} from './collect_entries';
@@ -10,9 +10,15 @@ import {detectSource} from './sources';
 const ENTRIES_PER_BATCH = 500;
 
 // Shallow paths come first, so that a bare name resolves to the topmost file.
-function sortEntries(entries) {
-  return entries
-    .map(entry => ({entry, depth: entry.path.split('/').length}))
+async function sortEntries(entries) {
+  const items = [];
+  for (const batch of splitIntoBatches(entries, ENTRIES_PER_BATCH)) {
+    items.push(
+      ...batch.map(entry => ({entry, depth: entry.path.split('/').length})),
+    );
+    await yieldToScreen();
+  }
+  return items
     .sort(
       (first, second) =>
         first.depth - second.depth ||
@@ -27,7 +33,8 @@ async function addCollection(plan, entries, signal) {
   const {addTarget, findTarget} = createReferenceIndex();
   const collection = {source, findTarget};
   const assetEntries = [];
-  for (const [index, entry] of sortEntries(entries).entries()) {
+  const sortedEntries = await sortEntries(entries);
+  for (const [index, entry] of sortedEntries.entries()) {
     if ((index + 1) % ENTRIES_PER_BATCH === 0) {
       await yieldToScreen();
     }
@@ -54,12 +61,11 @@ async function addCollection(plan, entries, signal) {
     if (reason) {
       plan.skipped.push({reason, name: description.title});
     } else {
-      const note = {
-        ...description,
+      const note = Object.assign(description, {
         index: plan.notes.length,
         entry,
         collection,
-      };
+      });
       plan.notes.push(note);
       addTarget({entry, note});
     }

@@ -44,7 +44,7 @@ export function createReferenceIndex() {
     ])) {
       const namesakes = targetsByName.get(name) ?? [];
       if (namesakes.length < MAX_NAME_CANDIDATES) {
-        targetsByName.set(name, [...namesakes, target]);
+        targetsByName.set(name, namesakes.concat(target));
       }
     }
   }

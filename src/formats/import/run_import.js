@@ -101,7 +101,17 @@ async function importNotes(job, notes) {
 
 function createJob({database, files}, notes, tree, options) {
   const {createId} = database;
-  const documentIds = new Map(notes.map(note => [note, createId()]));
+  const chosenNotes = new Set(notes);
+  const documentIds = new Map();
+
+  // A link can ask for the id before its target is converted.
+  function getDocumentId(note) {
+    if (chosenNotes.has(note) && !documentIds.has(note)) {
+      documentIds.set(note, createId());
+    }
+    return documentIds.get(note);
+  }
+
   const job = {
     ...options,
     database,
@@ -109,7 +119,7 @@ function createJob({database, files}, notes, tree, options) {
     createId,
     importId: createId(),
     startedAt: database.getTime(),
-    getDocumentId: note => documentIds.get(note),
+    getDocumentId,
     accountedEntries: new Set(),
     skipped: new Map(),
     result: {documentIds: [], trashedIds: [], attachmentCount: 0},

@@ -49,8 +49,9 @@ const FIELD_READERS = new Map([
 function loadValue(entry) {
   const rawValue = entry.replace(KEY_PATTERN, '').trim();
   const isOneLine = !entry.trimEnd().includes('\n');
-  // Exporters leave "#" unquoted, where YAML would drop the rest as a comment.
-  if (isOneLine && /^(?!["'[])[^#]*#/.test(rawValue)) {
+  // An unquoted line is read as written. Exporters leave "#" and ": " in it,
+  // which YAML would drop as a comment or refuse.
+  if (isOneLine && /^[^"'[]/.test(rawValue)) {
     return rawValue;
   }
   try {
@@ -58,7 +59,7 @@ function loadValue(entry) {
     const yaml = entry.replace(/^( *- )#/gm, '$1');
     return Object.values(load(yaml, {schema: FAILSAFE_SCHEMA}))[0];
   } catch {
-    // They also leave `title: Plan: week 1` unquoted.
+    // As with `title: [draft] Plan`.
     return isOneLine ? rawValue : {};
   }
 }
