@@ -11,6 +11,16 @@ const MAX_DROPPED_WORD_LENGTH = 20;
 
 const foldForMatching = text => buildSearchText(text).toLowerCase();
 
+// A language has few distinct clusters, and folding one takes a dozen passes.
+const foldedClusters = new Map();
+
+function foldCluster(cluster) {
+  if (!foldedClusters.has(cluster)) {
+    foldedClusters.set(cluster, foldForMatching(cluster));
+  }
+  return foldedClusters.get(cluster);
+}
+
 /** Builds the pattern that finds any term of parseQuery in folded text. */
 export function buildTermPattern(terms) {
   const phrases = terms
@@ -29,11 +39,14 @@ function findMatchRanges(text, pattern) {
   }
   let foldedText = '';
   const sources = [];
-  for (const {0: cluster, index} of text.matchAll(CLUSTER)) {
-    foldedText += foldForMatching(cluster);
+  let start = 0;
+  for (const cluster of text.match(CLUSTER)) {
+    const end = start + cluster.length;
+    foldedText += foldCluster(cluster);
     while (sources.length < foldedText.length) {
-      sources.push({start: index, end: index + cluster.length});
+      sources.push({start, end});
     }
+    start = end;
   }
   return Array.from(foldedText.matchAll(pattern), ({0: match, index}) => ({
     start: sources[index].start,
@@ -45,11 +58,7 @@ function findMatchRanges(text, pattern) {
 export function highlightMatches(text, pattern) {
   const segments = [];
   let offset = 0;
-  const ranges =
-    foldForMatching(text).search(pattern) === -1
-      ? []
-      : findMatchRanges(text, pattern);
-  for (const {start, end} of ranges) {
+  for (const {start, end} of findMatchRanges(text, pattern)) {
     segments.push(
       {text: text.slice(offset, start), isMatch: false},
       {text: text.slice(Math.max(start, offset), end), isMatch: true},

@@ -20,7 +20,8 @@ const UNDECOMPOSED_LETTER = new RegExp(
   'g',
 );
 const NON_ASCII = /[\u0080-\uffff]/;
-const NON_ASCII_RUN = /[\u0080-\uffff]+/g;
+// A run includes spaces, so that a Russian or Korean phrase is folded in one call.
+const NON_ASCII_RUN = /[\u0080-\uffff][ \u0080-\uffff]*/g;
 // Removed before NFKD, which would turn ™ into letters of the preceding word.
 const SYMBOL = /\p{So}/gu;
 const ACCENT_OR_INVISIBLE =
