@@ -80,3 +80,14 @@ test('holding a row does not replace a pending reveal', () => {
 
   expect(scroller.isRowInViewport('block900', scroller.scrollTop)).toBe(true);
 });
+
+test('a held row moves when the page is too short to scroll', () => {
+  const scroller = createScroller();
+  scroller.holdRow(['block10']);
+
+  scroller.handleRowLayout('block2', ROW_HEIGHT + 30);
+  scroller.handleContentSize(390, VIEWPORT_HEIGHT);
+  jest.runAllTimers();
+
+  expect(scroller.scrollTop).toBe(0);
+});

@@ -48,8 +48,12 @@ export function BlockList({session, actions, openedBlockId, barHeight}) {
   useEffect(
     () =>
       reaction(
-        () => Boolean(view.range),
-        () => scroller.holdRow([view.activeId, view.topRowId]),
+        () => view.range,
+        (range, previousRange) => {
+          if (!range || !previousRange) {
+            scroller.holdRow([(range ?? previousRange).headId, view.topRowId]);
+          }
+        },
       ),
     [scroller, view],
   );
@@ -100,7 +104,7 @@ export function BlockList({session, actions, openedBlockId, barHeight}) {
           scroller.handleScroll(nativeEvent.contentOffset.y)
         }
         onScrollBeginDrag={scroller.stopReveal}
-        onContentSizeChange={scroller.scheduleReveal}>
+        onContentSizeChange={scroller.handleContentSize}>
         <View
           style={[CONTENT_COLUMN, styles.header]}
           onLayout={({nativeEvent}) => {

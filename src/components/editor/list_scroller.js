@@ -20,6 +20,7 @@ export class ListScroller {
   /** The offset of the last scroll event; `scrollTop` runs ahead of it after scrollTo. */
   reportedScrollTop = 0;
   headerHeight = 0;
+  contentHeight = Infinity;
   /** The part of the viewport that the keyboard covers. */
   coveredHeight = 0;
   target = null;
@@ -93,6 +94,11 @@ export class ListScroller {
     }
   }
 
+  handleContentSize = (width, height) => {
+    this.contentHeight = height;
+    this.scheduleReveal();
+  };
+
   handleRowLayout = (blockId, height) => {
     // A covered screen can report empty rows.
     if (height > 0) {
@@ -162,7 +168,12 @@ export class ListScroller {
       return blockId === TITLE_ID ? 0 : this.scrollTop;
     }
     const scrollTop =
-      heldTop === undefined ? this.scrollTop : this.getRowTop(index) - heldTop;
+      heldTop === undefined
+        ? this.scrollTop
+        : Math.min(
+            this.getRowTop(index) - heldTop,
+            this.contentHeight - this.viewportHeight,
+          );
     const top = this.getRowTop(index) - REVEAL_MARGIN;
     const bottom = this.getRowTop(index + 1) + REVEAL_MARGIN;
     const isInView =
