@@ -33,6 +33,17 @@ textarea:focus {
   -webkit-tap-highlight-color: transparent;
 }
 
+/* A covered screen keeps its layout on a phone. Without one, FlashList mounts every row. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* On a phone each SVG view has its own bitmap, so a new stroke repaints no other. */
+[role='img'] > svg {
+  will-change: transform;
+}
+
 .overlay,
 .notice {
   color: var(--text);

@@ -98,6 +98,7 @@ export function BlockInput({
 const styles = StyleSheet.create({
   input: {
     ...StyleSheet.absoluteFillObject,
+    contain: 'strict',
     color: 'transparent',
     overflow: 'hidden',
     outlineStyle: 'none',
