@@ -45,7 +45,10 @@ function createPart(files, directory, {limits, signal}) {
   const writeText = async (path, text) =>
     files.writeText(await preparePath(path), text);
 
-  /** Writes `entries`, each {path, sizeBytes} with a `text` or a `source`. Resolves to false, and writes none, when they exceed the limits. */
+  /**
+   * Writes `entries`, each {path, sizeBytes} with a `text` or a `source`.
+   * Resolves to false, and writes none, when they exceed the limits.
+   */
   async function addEntries(entries) {
     const sizeBytes = entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
     if (entries.length > freeEntryCount || sizeBytes > freeBytes) {
