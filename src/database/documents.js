@@ -57,6 +57,12 @@ export async function createDocuments(transaction, drafts, {isSubscribed}) {
   return documents;
 }
 
+// A move to or from Trash does not edit an example, which therefore does not sync.
+function getNextVersion({isExample, version}, fields) {
+  const isTrashMove = Object.keys(fields).every(name => name === 'deletedAt');
+  return isExample && version === 0 && isTrashMove ? 0 : version + 1;
+}
+
 /**
  * Sets fields of stored documents, and returns the updated documents. `changes`
  * is an object of fields, or a function from a document to one. `updatedAt`
@@ -64,11 +70,10 @@ export async function createDocuments(transaction, drafts, {isSubscribed}) {
  */
 export async function updateDocuments(transaction, ids, changes) {
   const stored = await getRecords(transaction, 'document', ids);
-  const documents = stored.map(document => ({
-    ...document,
-    ...(typeof changes === 'function' ? changes(document) : changes),
-    version: document.version + 1,
-  }));
+  const documents = stored.map(document => {
+    const fields = typeof changes === 'function' ? changes(document) : changes;
+    return {...document, ...fields, version: getNextVersion(document, fields)};
+  });
   await saveRecords(transaction, 'document', documents);
   return documents;
 }

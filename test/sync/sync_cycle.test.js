@@ -2,6 +2,7 @@ import {updateDocuments} from '../../src/database/documents';
 import {createFolder} from '../../src/database/folders';
 import {addManualLink, listLinks, updateLink} from '../../src/database/links';
 import {saveRecords} from '../../src/database/records';
+import {trashDocuments, untrashDocuments} from '../../src/database/trash';
 import {seedDocuments} from '../support/database';
 import {
   convergeDevices,
@@ -81,6 +82,18 @@ test('an unedited example stays on its device until its first edit', async () =>
   );
   await convergeDevices(phone, tablet);
   expect(await tablet.listRecords('block')).toHaveLength(3);
+});
+
+test('an unedited example stays on its device through Trash and back', async () => {
+  const {phone, tablet} = await openSyncedDevices();
+  await seedDocuments(phone.database, [
+    {id: 'example', isExample: true, version: 0, blocks: ['Welcome']},
+  ]);
+  for (const moveDocuments of [trashDocuments, untrashDocuments]) {
+    await phone.write(transaction => moveDocuments(transaction, ['example']));
+    await syncInOrder(phone, tablet);
+    expect(await tablet.listRecords('document')).toHaveLength(1);
+  }
 });
 
 test('an unfinished import is not pushed', async () => {
