@@ -30,7 +30,7 @@ const isStyled = span =>
   span.url;
 
 /**
- * The styled runs of a text block, as children of a Text or a TextInput. With
+ * The styled runs of a text block, as children of a Text. With
  * `showsMarkers` they cover `content.text` exactly. With `onPressLink(url)`, links are pressable.
  */
 export function InlineSpans({block, showsMarkers = false, onPressLink}) {
@@ -55,24 +55,17 @@ export function InlineSpans({block, showsMarkers = false, onPressLink}) {
   const getLinkProps = ({url}) =>
     url && onPressLink && {role: 'link', onPress: () => onPressLink(url)};
 
-  return (
-    <Text>
-      {spans
-        .filter(span => showsMarkers || !span.isMarker)
-        .map((span, index) =>
-          isStyled(span) ? (
-            <Text
-              key={index}
-              style={getSpanStyle(span)}
-              {...getLinkProps(span)}>
-              {span.text}
-            </Text>
-          ) : (
-            span.text
-          ),
-        )}
-    </Text>
-  );
+  return spans
+    .filter(span => showsMarkers || !span.isMarker)
+    .map((span, index) =>
+      isStyled(span) ? (
+        <Text key={index} style={getSpanStyle(span)} {...getLinkProps(span)}>
+          {span.text}
+        </Text>
+      ) : (
+        span.text
+      ),
+    );
 }
 
 const useStyles = createStyles(({colors}) => ({
