@@ -1,4 +1,5 @@
 import {compareBlocks} from '../utils/block_types';
+import {decodeRecord, getRecordFields} from './record_types';
 
 // Blocks cross from SQLite as one JSON text, which is about twice as fast as
 // rows. `content` is JSON already, and is appended without being parsed.
@@ -27,8 +28,8 @@ export async function getBlocks(reader, documentId) {
 }
 
 /**
- * Returns what the editor shows, {id, title, deletedAt, blocks}, or null
- * when the document does not exist. With `blockLimit` it has only the first blocks.
+ * Returns the document record with its `blocks` in one query, or null when the
+ * document does not exist. With `blockLimit` it has only the first blocks.
  */
 export async function loadDocumentContent(reader, id, {blockLimit} = {}) {
   const blocks = 'blocks WHERE documentId = documents.id';
@@ -36,16 +37,14 @@ export async function loadDocumentContent(reader, id, {blockLimit} = {}) {
     ? `(SELECT * FROM ${blocks} ORDER BY sortKey, id LIMIT ${blockLimit})`
     : blocks;
   const row = await reader.getFirst(
-    `SELECT title, deletedAt, (SELECT ${BLOCKS_JSON} FROM ${source}) AS blocksJson
+    `SELECT ${getRecordFields('document').join(',')},
+       (SELECT ${BLOCKS_JSON} FROM ${source}) AS blocksJson
      FROM documents WHERE id = ?`,
     [id],
   );
-  return (
-    row && {
-      id,
-      title: row.title,
-      deletedAt: row.deletedAt,
-      blocks: decodeBlocks(row.blocksJson, id),
-    }
-  );
+  if (!row) {
+    return null;
+  }
+  const {blocksJson, ...document} = decodeRecord('document', row);
+  return {...document, blocks: decodeBlocks(blocksJson, id)};
 }

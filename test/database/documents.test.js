@@ -1,3 +1,4 @@
+import {loadDocumentContent} from '../../src/database/blocks';
 import {DocumentLimitError} from '../../src/database/document_limit';
 import {listRecentDocuments} from '../../src/database/document_rows';
 import {
@@ -38,6 +39,26 @@ test('stores any text of a block unchanged', async () => {
   );
   expect(blocks[0].content.text).toBe(text);
 });
+
+test.each([null, 1])(
+  'loads every document field for the editor with blockLimit %s',
+  async blockLimit => {
+    const [document] = await seedDocuments(database, [
+      {
+        folderId: 'school',
+        tags: ['biology'],
+        isFavorite: true,
+        dayDate: '2027-05-12',
+        blocks: ['ferns'],
+      },
+    ]);
+    expect(
+      await database.read(reader =>
+        loadDocumentContent(reader, document.id, {blockLimit}),
+      ),
+    ).toEqual(await database.read(reader => loadDocument(reader, document.id)));
+  },
+);
 
 test('displays the first line of a document without a title', async () => {
   await seedDocuments(database, [
