@@ -175,6 +175,20 @@ describe('front matter and title', () => {
     ]);
   });
 
+  test('an exported title keeps the ideographic spaces at its ends', () => {
+    const title = '\u3000はじめに\u3000';
+    const markdown = serializeMarkdownDocument({
+      title,
+      createdAt: 1000,
+      blocks: [],
+    });
+    expect(parseMarkdownDocument(markdown).title).toBe(title);
+  });
+
+  test('an empty YAML mapping is not a tag', () => {
+    expect(parseMarkdownDocument('---\ntags: {}\n---\n').tags).toEqual([]);
+  });
+
   test('entries that are not understood end the document', () => {
     expect(
       parseBody('---\nauthor: Ann\ncreated: 01/02/2024\n---\ntext'),

@@ -47,11 +47,14 @@ const FIELD_READERS = new Map([
 ]);
 
 function loadValue(entry) {
-  const rawValue = entry.replace(KEY_PATTERN, '').trim();
+  const untrimmedValue = entry.replace(KEY_PATTERN, '');
+  const rawValue = untrimmedValue.trim();
   const isOneLine = !entry.trimEnd().includes('\n');
   // An unquoted line is read as written. Exporters leave "#" and ": " in it,
-  // which YAML would drop as a comment or refuse.
-  if (isOneLine && /^[^"'[]/.test(rawValue)) {
+  // which YAML would drop as a comment or refuse. Padding is left to YAML,
+  // which keeps the non-ASCII spaces that `trim` removes.
+  const isLiteral = rawValue === untrimmedValue || rawValue.includes('#');
+  if (isOneLine && isLiteral && /^[^"'[{]/.test(rawValue)) {
     return rawValue;
   }
   try {
