@@ -1,6 +1,7 @@
 import {generateNKeysBetween} from 'fractional-indexing';
-import {getBlocks} from './blocks';
+import {BLOCKS_JSON, decodeBlocks} from './blocks';
 import {assertDocumentCapacity} from './document_limit';
+import {decodeRecord, getRecordFields} from './record_types';
 import {
   deleteRecords,
   getRecord,
@@ -13,10 +14,27 @@ import {JSON_LIST} from './sql';
 
 export const getDocument = (reader, id) => getRecord(reader, 'document', id);
 
-/** Returns the document with its `blocks`, or null when it does not exist. */
-export async function loadDocument(reader, id) {
-  const document = await getDocument(reader, id);
-  return document && {...document, blocks: await getBlocks(reader, id)};
+/**
+ * Returns the document with its `blocks`, or null when it does not exist. With
+ * `blockLimit` it has only the first blocks.
+ */
+export async function loadDocument(reader, id, {blockLimit} = {}) {
+  const allBlocks = 'blocks WHERE documentId = documents.id';
+  const source = blockLimit
+    ? `(SELECT * FROM ${allBlocks} ORDER BY sortKey, id LIMIT ${blockLimit})`
+    : allBlocks;
+  const row = await reader.getFirst(
+    `SELECT ${getRecordFields('document').join(',')},
+       (SELECT ${BLOCKS_JSON} FROM ${source}) AS blocks
+     FROM documents WHERE id = ?`,
+    [id],
+  );
+  return (
+    row &&
+    Object.assign(decodeRecord('document', row), {
+      blocks: decodeBlocks(row.blocks, id),
+    })
+  );
 }
 
 /**

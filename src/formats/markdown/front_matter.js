@@ -5,6 +5,8 @@ const MAX_FRONT_MATTER_LENGTH = 65536;
 const FRONT_MATTER_PATTERN =
   /^---[ \t]*\n([^]*?\n)??(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 const KEY_PATTERN = /^([^\s#:-][^\n:]*):(?:\s|$)/;
+// Text without YAML syntax or padding, which needs no parser.
+const PLAIN_VALUE_PATTERN = /^[^\s"'[{|>!&*].*\S$/;
 // Notesnook writes the day first, which `new Date` would read as the month.
 const NOTESNOOK_FORMATS = ['DD-MM-YYYY hh:mm A', 'DD-MM-YYYY HH:mm'];
 
@@ -50,11 +52,12 @@ function loadValue(entry) {
   const untrimmedValue = entry.replace(KEY_PATTERN, '');
   const rawValue = untrimmedValue.trim();
   const isOneLine = !entry.trimEnd().includes('\n');
-  // An unquoted line is read as written. Exporters leave "#" and ": " in it,
-  // which YAML would drop as a comment or refuse. Padding is left to YAML,
-  // which keeps the non-ASCII spaces that `trim` removes.
-  const isLiteral = rawValue === untrimmedValue || rawValue.includes('#');
-  if (isOneLine && isLiteral && /^[^"'[{]/.test(rawValue)) {
+  // Exporters leave "#" unquoted, where YAML would drop the rest as a comment.
+  const hasUnquotedHash = /^(?!["'[])[^#]*#/.test(rawValue);
+  if (
+    isOneLine &&
+    (hasUnquotedHash || PLAIN_VALUE_PATTERN.test(untrimmedValue))
+  ) {
     return rawValue;
   }
   try {

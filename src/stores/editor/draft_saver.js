@@ -1,5 +1,5 @@
 import {comparer, makeObservable, observable, runInAction} from 'mobx';
-import {loadDocumentContent} from '../../database/blocks';
+import {loadDocument} from '../../database/documents';
 import {createTitleBlock, TITLE_ID} from '../../editor/block_sequence';
 import {saveDrafts} from '../../sync/save_drafts';
 import {indexById} from '../../utils/collections';
@@ -45,7 +45,7 @@ export class DraftSaver {
    */
   async load({isPartial}) {
     const document = await this.database.read(reader =>
-      loadDocumentContent(reader, this.documentId, {
+      loadDocument(reader, this.documentId, {
         blockLimit: isPartial ? FIRST_SCREEN_BLOCK_COUNT : null,
       }),
     );
@@ -181,7 +181,7 @@ export class DraftSaver {
 
   async reload() {
     const document = await this.database.read(reader =>
-      loadDocumentContent(reader, this.documentId),
+      loadDocument(reader, this.documentId),
     );
     const storedBlocks = document
       ? indexStoredBlocks(document)
