@@ -2,6 +2,7 @@
 import moment from 'moment';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Returns the local day of an epoch time, a Date or a moment. */
 export const toDay = time => moment(time).format(DAY_FORMAT);
@@ -14,5 +15,6 @@ export const parseDay = day => moment(day, DAY_FORMAT, true);
 export const addDays = (day, dayCount) =>
   toDay(parseDay(day).add(dayCount, 'days'));
 
+// Date.parse reads both days as UTC, where every day has the same length.
 export const countDaysBetween = (startDay, endDay) =>
-  moment.utc(endDay, DAY_FORMAT).diff(moment.utc(startDay, DAY_FORMAT), 'days');
+  (Date.parse(endDay) - Date.parse(startDay)) / DAY_MS;

@@ -1,6 +1,5 @@
+import {DAY_MS} from './dates';
 import {TRASH_RETENTION_DAYS} from './limits';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Returns the latest `deletedAt` whose retention has ended at `now`. */
 export const getPurgeCutoff = now => now - TRASH_RETENTION_DAYS * DAY_MS;
