@@ -1,7 +1,7 @@
 import {getEnv} from 'mobx-state-tree';
 import {useState} from 'react';
 import {navigationRef} from '../../src/components/layout/navigation_ref';
-import {getBlocks} from '../../src/database/blocks';
+import {loadDocument} from '../../src/database/documents';
 import {saveDrafts} from '../../src/sync/save_drafts';
 import {INLINE_TEXT_TYPES} from '../../src/utils/block_types';
 import {
@@ -20,8 +20,8 @@ const getOpenDocumentId = () =>
   navigationRef.getCurrentRoute()?.params?.documentId;
 
 async function editFirstBlock(transaction, documentId) {
-  const base = (await getBlocks(transaction, documentId)).find(({type}) =>
-    INLINE_TEXT_TYPES.has(type),
+  const base = (await loadDocument(transaction, documentId))?.blocks.find(
+    ({type}) => INLINE_TEXT_TYPES.has(type),
   );
   const draft = {
     ...base,

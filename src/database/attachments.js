@@ -1,8 +1,9 @@
+import {DAY_MS} from '../utils/dates';
 import {deleteRecords, getRecord, saveRecords} from './records';
 import {JSON_LIST} from './sql';
 
 /** Undo history and an edit from another device can restore a block in this time. */
-export const ORPHAN_GRACE_PERIOD_MS = 7 * 24 * 60 * 60 * 1000;
+export const ORPHAN_GRACE_PERIOD_MS = 7 * DAY_MS;
 
 export const getAttachment = (reader, id) =>
   getRecord(reader, 'attachment', id);

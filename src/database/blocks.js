@@ -17,12 +17,3 @@ export const decodeBlocks = (blocksJson, documentId) =>
       updatedAt,
     }))
     .sort(compareBlocks);
-
-/** Returns a document's blocks in order, cleared checklist items included. */
-export async function getBlocks(reader, documentId) {
-  const {blocksJson} = await reader.getFirst(
-    `SELECT ${BLOCKS_JSON} AS blocksJson FROM blocks WHERE documentId = ?`,
-    [documentId],
-  );
-  return decodeBlocks(blocksJson, documentId);
-}

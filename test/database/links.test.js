@@ -1,4 +1,3 @@
-import {getBlocks} from '../../src/database/blocks';
 import {
   editDocument,
   purgeDocuments,
@@ -11,6 +10,7 @@ import {
   updateLink,
 } from '../../src/database/links';
 import {openTestDatabase, seedDocuments} from '../support/database';
+import {getBlocks} from '../support/stored_blocks';
 
 let database;
 

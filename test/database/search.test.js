@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import {getBlocks} from '../../src/database/blocks';
 import {
   editDocument,
   purgeDocuments,
@@ -9,6 +8,7 @@ import {saveRecords} from '../../src/database/records';
 import {addSnippets, searchDocuments} from '../../src/database/search';
 import searchCases from '../cases/search.json';
 import {openTestDatabase, seedDocuments} from '../support/database';
+import {getBlocks} from '../support/stored_blocks';
 
 const FURTHER_CASES = [
   {text: 'Ἀθῆναι και ΟΔΟΣ', query: 'αθηναι οδος', isMatch: true},

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import {editDocument} from '../../src/database/documents';
 import {deleteRecords} from '../../src/database/records';
 import {getAttachmentPath} from '../../src/utils/attachment_paths';
+import {DAY_MS} from '../../src/utils/dates';
 import {
   addDocument,
   createAttachmentBlock,
@@ -13,7 +14,6 @@ import {
 import {dumpLibrary} from '../support/library_dump';
 import {
   cloneLibrary,
-  DAY_MS,
   readDocument,
   replaceText,
   writeAfterTick,

@@ -1,5 +1,6 @@
 import {editDocument, updateDocuments} from '../../src/database/documents';
 import {addManualLink, updateLink} from '../../src/database/links';
+import {DAY_MS} from '../../src/utils/dates';
 import {
   addDocument,
   createTestBackup,
@@ -10,7 +11,6 @@ import {seedDocuments} from '../support/database';
 import {dumpLibrary} from '../support/library_dump';
 import {
   cloneLibrary,
-  DAY_MS,
   readDocument,
   readLinks,
   readTexts,

@@ -3,7 +3,6 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import {getBlocks} from '../../src/database/blocks';
 import {getDocument} from '../../src/database/documents';
 import {createFakeLocale} from '../fakes/device';
 import {createTodayEvent, renderCalendar, TODAY} from '../support/calendar_app';
@@ -14,6 +13,7 @@ import {
   pressButton,
   pressControl,
 } from '../support/render_app';
+import {getBlocks} from '../support/stored_blocks';
 
 const LISBON = {title: 'Lisbon', dayDate: TODAY};
 const TRAINS = {

@@ -1,5 +1,4 @@
 import {act, screen} from '@testing-library/react-native';
-import {getBlocks} from '../../src/database/blocks';
 import {countDocuments, createDrafts, queryPaywall} from '../support/paywall';
 import {
   advanceTime,
@@ -9,6 +8,7 @@ import {
   setAppState,
   typeText,
 } from '../support/render_app';
+import {getBlocks} from '../support/stored_blocks';
 
 async function setEntitlement(app, state) {
   act(() => app.services.billing.setEntitlement(state));

@@ -1,5 +1,4 @@
 import {getAttachment} from '../../src/database/attachments';
-import {getBlocks} from '../../src/database/blocks';
 import {DocumentLimitError} from '../../src/database/document_limit';
 import {
   getAttachmentDirectory,
@@ -7,6 +6,7 @@ import {
 } from '../../src/utils/attachment_paths';
 import {seedAttachment} from '../support/library_records';
 import {buildNotes, openLibrary} from '../support/library_store';
+import {getBlocks} from '../support/stored_blocks';
 
 const formatTitle = title => `${title} (copy)`;
 const FILE_BLOCK = {

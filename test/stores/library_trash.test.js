@@ -1,7 +1,7 @@
-import {getBlocks} from '../../src/database/blocks';
 import {DocumentLimitError} from '../../src/database/document_limit';
 import {seedAttachment, seedFolders} from '../support/library_records';
 import {buildNotes, openLibrary} from '../support/library_store';
+import {getBlocks} from '../support/stored_blocks';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const getTimeDaysAgo = dayCount => Date.now() - dayCount * DAY_MS;

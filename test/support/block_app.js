@@ -5,9 +5,9 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import {getBlocks} from '../../src/database/blocks';
 import {PNG_BYTES} from '../fakes/pickers';
 import {advanceTime, navigateTo, pressButton, renderApp} from './render_app';
+import {getBlocks} from './stored_blocks';
 
 export const DOCUMENT_ID = 'notes';
 

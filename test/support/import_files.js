@@ -1,5 +1,4 @@
 import {strToU8, zipSync} from 'fflate';
-import {getBlocks} from '../../src/database/blocks';
 import {loadFolderTree} from '../../src/database/folders';
 import {getRecord, selectRecords} from '../../src/database/records';
 import {planImport} from '../../src/formats/import/plan_import';
@@ -9,6 +8,7 @@ import {getFolderPath} from '../../src/utils/folder_tree';
 import {createHeadlessServices} from '../fakes/headless_services';
 import {createTemporaryDirectory} from './cleanup';
 import {openTestDatabase} from './database';
+import {getBlocks} from './stored_blocks';
 
 /** Returns a file for pickers.queueFiles. `contents` maps a path to text or bytes. */
 export function createZipFile(fileName, contents) {

@@ -2,8 +2,6 @@ import {editDocument, loadDocument} from '../../src/database/documents';
 import {listLinks} from '../../src/database/links';
 import {createTestBackup, openTestLibrary, restoreTestBackup} from './archives';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
-
 export const readDocument = ({database}, id) =>
   database.read(reader => loadDocument(reader, id));
 

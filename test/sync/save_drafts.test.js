@@ -1,4 +1,3 @@
-import {getBlocks} from '../../src/database/blocks';
 import {
   editDocument,
   loadDocument,
@@ -6,6 +5,7 @@ import {
 } from '../../src/database/documents';
 import {saveDrafts} from '../../src/sync/save_drafts';
 import {openTestDatabase, seedDocuments} from '../support/database';
+import {getBlocks} from '../support/stored_blocks';
 
 const withContent = (block, content) => ({
   ...block,

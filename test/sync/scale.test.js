@@ -1,9 +1,9 @@
-import {getBlocks} from '../../src/database/blocks';
 import {countActiveDocuments} from '../../src/database/document_limit';
 import {saveDrafts} from '../../src/sync/save_drafts';
 import {createFakeCloud} from '../fakes/cloud_zone';
 import {seedDocuments} from '../support/database';
 import {ACCOUNT_ID, openDevice} from './support/device';
+import {getBlocks} from '../support/stored_blocks';
 
 const DOCUMENT_COUNT = 10000;
 const RECORD_COUNT = DOCUMENT_COUNT * 3;

@@ -3,7 +3,6 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import {getBlocks} from '../../../src/database/blocks';
 import {getRecord} from '../../../src/database/records';
 import {getAttachmentPath} from '../../../src/utils/attachment_paths';
 import {
@@ -19,6 +18,7 @@ import {
   pressButton,
   pressControl,
 } from '../../support/render_app';
+import {getBlocks} from '../../support/stored_blocks';
 
 const readBlocks = (app, documentId = app.documentId) =>
   app.database.read(reader => getBlocks(reader, documentId));

@@ -1,5 +1,4 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {getBlocks} from '../../../src/database/blocks';
 import {getDocument, purgeDocuments} from '../../../src/database/documents';
 import {navigationRef} from '../../../src/components/layout/navigation_ref';
 import {i18n} from '../../../src/i18n/i18n';
@@ -21,6 +20,7 @@ import {
   renderApp,
   setAppState,
 } from '../../support/render_app';
+import {getBlocks} from '../../support/stored_blocks';
 
 const createLines = count =>
   Array.from({length: count}, (_, index) => `Paragraph ${index}`);

@@ -1,5 +1,4 @@
 import {when} from 'mobx';
-import {getBlocks} from '../../../src/database/blocks';
 import {editDocument, purgeDocuments} from '../../../src/database/documents';
 import {BlockClipboard} from '../../../src/stores/editor/block_clipboard';
 import {EditorSession} from '../../../src/stores/editor/editor_session';
@@ -10,6 +9,7 @@ import {
   openSession,
   typeKeys,
 } from '../../support/editor_session';
+import {getBlocks} from '../../support/stored_blocks';
 
 const openLines = async lines => openSession(await openTestDatabase(), lines);
 
